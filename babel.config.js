@@ -1,0 +1,10 @@
+const alias = require('./aliases');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [['module-resolver', {alias}], 'react-native-worklets/plugin'],
+  env: {
+    // Jest runs CommonJS, which has no import().
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
+};
