@@ -1,0 +1,6 @@
+import {AccessibilityInfo} from 'react-native';
+
+export default {
+  announceText: text =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true}),
+};

@@ -1,0 +1,5 @@
+import {Linking} from 'react-native';
+
+export default {
+  openUrl: url => Linking.openURL(url),
+};

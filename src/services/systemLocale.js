@@ -1,0 +1,5 @@
+import {getLocales} from 'react-native-localize';
+
+export default {
+  listLanguageTags: () => getLocales().map(({languageTag}) => languageTag),
+};

@@ -1,0 +1,2 @@
+export const selectRestore = state => state.backup.restore;
+export const selectExportProgress = state => state.backup.exportProgress;

@@ -1,0 +1,1 @@
+export const selectNotice = state => state.notice;
