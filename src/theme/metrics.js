@@ -1,0 +1,11 @@
+export const TOUCH_TARGET = 44;
+export const BUTTON_HEIGHT = 48;
+export const SCREEN_PADDING = 16;
+export const CARD_PADDING = 12;
+export const CONTENT_MAX_WIDTH = 720;
+
+export const FONTS = {
+  regular: 'Poppins-Regular',
+  semibold: 'Poppins-SemiBold',
+  bold: 'Poppins-Bold',
+};
