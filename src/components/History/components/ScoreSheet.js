@@ -1,0 +1,111 @@
+import {useTranslation} from 'react-i18next';
+import {FlatList, ScrollView, View, useWindowDimensions} from 'react-native';
+import {useDispatch} from 'react-redux';
+import AppText from 'common/AppText/AppText';
+import Button from 'common/Button/Button';
+import {getMarkColor} from 'common/ColorDot/ColorDot';
+import layout from 'common/layout';
+import useGame from 'hooks/useGame';
+import {getPlayerName} from 'localization/gameText';
+import {buildScoreSheet, listStartScores} from 'rules/scoreSheet';
+import {getScore} from 'rules/standings';
+import {exportFile} from 'store/actions';
+import {useTheme} from 'theme/ThemeContext';
+import {createScoreSheetFile} from '../scoreSheetCsv';
+import useStyles, {LABEL_COLUMN_WIDTH} from '../styles';
+import ScoreRow from './ScoreRow';
+
+const COLUMN_MIN_WIDTH = 64;
+
+/** With `onCorrect`, pressing a round's cell calls it with {seat, round, score}. */
+const ScoreSheet = ({width, onCorrect}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const theme = useTheme();
+  const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const game = useGame();
+  const rows = buildScoreSheet(game);
+  const names = game.players.map(player => getPlayerName(t, player));
+  const startScores = listStartScores(game);
+  const tableWidth = Math.max(
+    width,
+    LABEL_COLUMN_WIDTH + names.length * COLUMN_MIN_WIDTH * fontScale,
+  );
+  const hintKey =
+    rows.length === 0 ? 'scoreSheet.empty' : onCorrect && 'scoreSheet.hint';
+
+  return (
+    <View style={[layout.fill, layout.stack]}>
+      <ScrollView horizontal tabIndex={0}>
+        <View testID="score-sheet" style={{width: tableWidth}}>
+          <View style={styles.sheetHeader}>
+            <AppText
+              variant="caption"
+              tone="mutedInk"
+              numberOfLines={1}
+              style={styles.labelCell}>
+              {t('scoreSheet.round')}
+            </AppText>
+            {game.players.map(({seat, color}) => (
+              <View
+                key={seat}
+                style={[
+                  styles.nameCell,
+                  {borderColor: getMarkColor(theme, color)},
+                ]}>
+                <AppText variant="label" numberOfLines={1} isCentered>
+                  {names[seat]}
+                </AppText>
+              </View>
+            ))}
+          </View>
+          <FlatList
+            tabIndex={0}
+            data={rows}
+            keyExtractor={row => String(row.round)}
+            renderItem={({item}) => (
+              <ScoreRow
+                label={item.round}
+                names={names}
+                {...item}
+                onCorrect={onCorrect}
+              />
+            )}
+            ListHeaderComponent={
+              startScores.some(score => score !== 0) ? (
+                <ScoreRow label={t('scoreSheet.start')} scores={startScores} />
+              ) : null
+            }
+            windowSize={5}
+          />
+          <ScoreRow
+            testID="score-sheet-total"
+            label={t('scoreSheet.total')}
+            scores={game.players.map(player => getScore(game, player))}
+            isTotal
+          />
+        </View>
+      </ScrollView>
+      <View style={layout.row}>
+        <AppText
+          variant="caption"
+          tone="mutedInk"
+          numberOfLines={2}
+          style={layout.fill}>
+          {hintKey && t(hintKey)}
+        </AppText>
+        <Button
+          testID="export-csv"
+          variant="secondary"
+          icon="tray-arrow-down"
+          title={t('scoreSheet.csv')}
+          label={t('scoreSheet.export')}
+          onPress={() => dispatch(exportFile(createScoreSheetFile(t, game)))}
+        />
+      </View>
+    </View>
+  );
+};
+
+export default ScoreSheet;

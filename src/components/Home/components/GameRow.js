@@ -1,0 +1,77 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import AppText from 'common/AppText/AppText';
+import IconButton from 'common/Button/IconButton';
+import Icon from 'common/Icon/Icon';
+import layout from 'common/layout';
+import PressArea from 'common/PressArea/PressArea';
+import useServices from 'hooks/useServices';
+import {formatDay} from 'localization/formatting';
+import {getMode} from 'rules/modes';
+import useStyles from '../styles';
+import {formatSummaryDetail, formatSummaryTitle} from '../summaryText';
+import Leader from './Leader';
+
+const GameRow = ({summary, onOpen, onDelete}) => {
+  const {t, i18n} = useTranslation();
+  const {time} = useServices();
+  const styles = useStyles();
+  const {error, isFinished} = summary;
+  const title = formatSummaryTitle(t, summary);
+  const detail = formatSummaryDetail(t, summary);
+  return (
+    <View style={styles.card}>
+      <PressArea
+        testID="game-row"
+        onPress={() => onOpen(summary)}
+        onLongPress={() => onDelete(summary)}
+        style={styles.row}>
+        <View style={[styles.modeTile, isFinished && styles.finishedModeTile]}>
+          <Icon
+            name={error ? 'alert-circle-outline' : getMode(summary.mode).icon}
+            label={summary.title ? t(`modes.${summary.mode}.name`) : undefined}
+            tone={isFinished ? 'ink' : 'card'}
+          />
+        </View>
+        <View style={layout.fill}>
+          <View style={styles.line}>
+            <AppText variant="strong" numberOfLines={1} style={styles.title}>
+              {title}
+            </AppText>
+            {!error && <Leader summary={summary} />}
+          </View>
+          <View style={layout.row}>
+            <AppText
+              variant="caption"
+              tone="mutedInk"
+              numberOfLines={1}
+              style={layout.fill}>
+              {detail}
+            </AppText>
+            {!error && (
+              <AppText variant="caption" tone="mutedInk">
+                {formatDay(
+                  t,
+                  i18n.language,
+                  summary.updatedAt,
+                  time.getTime().at,
+                )}
+              </AppText>
+            )}
+          </View>
+        </View>
+      </PressArea>
+      <IconButton
+        testID="delete-game"
+        icon="trash-can-outline"
+        size={20}
+        tone="mutedInk"
+        label={t('common.deleteNamed', {name: `${title}, ${detail}`})}
+        onPress={() => onDelete(summary)}
+      />
+    </View>
+  );
+};
+
+export default memo(GameRow);

@@ -1,0 +1,31 @@
+import {useRef} from 'react';
+import {LONG_PRESS_MS} from 'common/PressArea/PressArea';
+import useTouchGesture from '../hooks/useTouchGesture';
+import {INITIAL_TOUCH_STATE, reduceTouch} from './touchMachine';
+
+// The stock recognisers cannot do this: a two-finger double-tap also fires taps, and Pan drops its first step.
+const useCounterGesture = ({testID, hasMenu, onIntent}) => {
+  const touchState = useRef(INITIAL_TOUCH_STATE);
+  const timeoutsById = useRef({});
+
+  const handleEvent = event => {
+    const {state, intent} = reduceTouch(touchState.current, event);
+    touchState.current = state;
+    if (event.type !== 'move') {
+      clearTimeout(timeoutsById.current[event.id]);
+    }
+    if (event.type === 'down') {
+      timeoutsById.current[event.id] = setTimeout(
+        () => handleEvent({type: 'timeout', id: event.id, hasMenu}),
+        LONG_PRESS_MS,
+      );
+    }
+    if (intent) {
+      onIntent(intent);
+    }
+  };
+
+  return useTouchGesture(testID, handleEvent);
+};
+
+export default useCounterGesture;

@@ -1,0 +1,20 @@
+import {AppRegistry} from 'react-native';
+import {name} from '../app.json';
+import {createApp} from '../src/app';
+
+// After a touch the browser sends a click, which would land on the sheet that the touch opened.
+const preventBrowserGesture = event => {
+  if (event.cancelable && event.target.closest('#gesture-surface')) {
+    event.preventDefault();
+  }
+};
+
+export const startApp = services => {
+  document.addEventListener('touchend', preventBrowserGesture, {
+    passive: false,
+  });
+  document.addEventListener('contextmenu', preventBrowserGesture);
+  const {App} = createApp(services);
+  AppRegistry.registerComponent(name, () => App);
+  AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
+};
