@@ -70,7 +70,7 @@ export default {
       'Start a game, put this in the middle of the table, and every point is kept.',
     ongoing: 'Ongoing',
     recent: 'Recent',
-    tie: 'Tie',
+    tie: 'Tied',
     winner: 'Winner',
     unreadableGame: 'Unreadable game',
     gameErrors: {

@@ -20,6 +20,13 @@ export const mixColors = (from, to, ratio) => {
   return `#${channels.map(formatChannel).join('')}`;
 };
 
+/** Multiplies the channels by up to `maxFactor`. Unlike mixing with white, this keeps the saturation. */
+export const brightenColor = (hex, maxFactor) => {
+  const channels = parseChannels(hex);
+  const factor = Math.min(maxFactor, 255 / Math.max(1, ...channels));
+  return `#${channels.map(value => formatChannel(value * factor)).join('')}`;
+};
+
 /** WCAG relative luminance. */
 export const getLuminance = hex => {
   const [red, green, blue] = parseChannels(hex)

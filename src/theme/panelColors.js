@@ -2,6 +2,7 @@ import {weakMapMemoize} from 'reselect';
 import {
   BLACK,
   WHITE,
+  brightenColor,
   ensureContrast,
   getLuminance,
   mixColors,
@@ -9,7 +10,8 @@ import {
 } from './colorMath';
 
 const DARK_INK = '#0A1A2B';
-const DARK_PANEL_NUMBER_CONTRAST = 6;
+const DARK_PANEL_NUMBER_CONTRAST = 5.2;
+const DARK_PANEL_BRIGHTENING = 1.7;
 
 // A well shifts away from the ink, except on surfaces too close to black or white for that to show.
 const getWellColor = (background, ink) => {
@@ -37,10 +39,14 @@ export const getPanelColors = weakMapMemoize((theme, playerColor) => {
   const well = getWellColor(background, ink);
   const numberContrast =
     ink === WHITE ? DARK_PANEL_NUMBER_CONTRAST : minContrast;
+  const numberColor =
+    ink === WHITE
+      ? brightenColor(playerColor, DARK_PANEL_BRIGHTENING)
+      : playerColor;
   const numberInk = panel.base
     ? [background, well].reduce(
         (color, other) => ensureContrast(color, other, numberContrast),
-        playerColor,
+        numberColor,
       )
     : ink;
   return {

@@ -9,10 +9,10 @@ export const PATTERNS = {
   grid: {size: 20, path: 'M0 .5h20M.5 0v20', strokeWidth: 1},
   ruledLines: {size: 26, path: 'M0 12.5h26', strokeWidth: 1.5},
   hatching: {size: 14, path: 'M0 14L14 0M-1 1l2-2M13 15l2-2', strokeWidth: 2},
-  smudges: {
-    size: 260,
-    path: 'M30 70q50-50 110-25M50 100q45-40 100-22M130 215q55 15 100-35M25 200q15-25 45-30',
-    strokeWidth: 30,
+  tallies: {
+    size: 150,
+    path: 'M20 20l-1 22M27 19l1 23M34 20l-1 21M41 19v23M14 37l33-12M98 96l1 22M105 95l-1 23M112 96l1 21M100 28l12 13M112 27l-12 15M40 104a8 8 0 1 0 1 0',
+    strokeWidth: 2,
   },
   diamonds: {size: 36, path: 'M9 2l5 7-5 7-5-7zM27 20l5 7-5 7-5-7z'},
   scales: {

@@ -7,8 +7,14 @@ import {useTheme} from 'theme/ThemeContext';
 import Ornament from './Ornament';
 import styles from './styles';
 
-/** Paints the theme's panel treatment behind its siblings. `colors` come from getPanelColors. */
-const PanelSurface = ({colors, style}) => {
+const OPEN_BOTTOM = {
+  borderBottomWidth: 0,
+  borderBottomLeftRadius: 0,
+  borderBottomRightRadius: 0,
+};
+
+/** Paints the theme's panel treatment behind its siblings. `bottomInset` leaves an open edge for a tail. */
+const PanelSurface = ({colors, bottomInset = 0}) => {
   const {panel, radius} = useTheme();
   const glow = `0 0 10px ${addAlpha(colors.trim, 0.7)}, inset 0 0 14px ${addAlpha(colors.trim, 0.4)}`;
   const surface = {
@@ -20,11 +26,16 @@ const PanelSurface = ({colors, style}) => {
     boxShadow:
       (panel.hasGlow && !panel.borderColor ? glow : panel.shadow) ?? undefined,
   };
+  const openBottom = bottomInset > 0 && OPEN_BOTTOM;
   const innerRadius = Math.max(0, radius.card - panel.borderWidth);
   return (
-    <View style={[layout.overlay, surface, style]}>
+    <View
+      style={[
+        layout.overlay,
+        {...surface, ...openBottom, bottom: bottomInset},
+      ]}>
       {(panel.pattern || panel.ornament) && (
-        <View style={[styles.clip, {borderRadius: innerRadius}]}>
+        <View style={[styles.clip, {borderRadius: innerRadius, ...openBottom}]}>
           {panel.pattern && (
             <Pattern pattern={panel.pattern} color={colors.well} />
           )}

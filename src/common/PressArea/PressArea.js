@@ -1,29 +1,9 @@
 import {useContext} from 'react';
-import {Platform, Pressable, StyleSheet} from 'react-native';
-import {Touchable} from 'react-native-gesture-handler';
+import {Pressable} from 'react-native';
 import {MultiTouchContext} from 'common/contexts';
-
-export const LONG_PRESS_MS = 450;
-const PRESSED_OPACITY = 0.6;
-const DISABLED_OPACITY = 0.4;
-
-// Gesture Handler's native button does not translate aria-* props as View does.
-const buildAccessibilityProps = (role, label, state) =>
-  Platform.OS === 'web'
-    ? {
-        role,
-        'aria-label': label,
-        'aria-checked': state.checked,
-        'aria-selected': state.selected,
-        'aria-expanded': state.expanded,
-        'aria-disabled': state.disabled,
-      }
-    : {
-        accessible: true,
-        accessibilityRole: role,
-        accessibilityLabel: label,
-        accessibilityState: state,
-      };
+import {LONG_PRESS_MS} from 'common/useTouchGesture';
+import MultiTouchPressable from './MultiTouchPressable';
+import styles from './styles';
 
 const PressArea = ({
   role = 'button',
@@ -33,50 +13,37 @@ const PressArea = ({
   isExpanded,
   isDisabled = false,
   onPress,
+  onKeyDown,
   style,
   ...viewProps
 }) => {
   const isMultiTouch = useContext(MultiTouchContext);
-  const state = {
-    checked: isChecked,
-    selected: isSelected,
-    expanded: isExpanded,
-    disabled: isDisabled,
-  };
-  const sharedProps = {
-    ...viewProps,
-    ...buildAccessibilityProps(role, label, state),
-    disabled: isDisabled,
-    delayLongPress: LONG_PRESS_MS,
-    onPress: () => onPress(),
-  };
+  const Surface = isMultiTouch ? MultiTouchPressable : Pressable;
 
-  // React Native's Pressable drops a press while another finger is down.
-  if (isMultiTouch) {
-    return (
-      <Touchable
-        {...sharedProps}
-        tabIndex={isDisabled ? -1 : 0}
-        activeOpacity={PRESSED_OPACITY}
-        defaultOpacity={isDisabled ? DISABLED_OPACITY : 1}
-        animationDuration={0}
-        style={[styles.pointer, style]}
-      />
-    );
-  }
-
-  // react-native-web activates only buttons with the space bar.
+  // Pressable handles Enter itself, but Space only on buttons.
   const handleKeyDown = event => {
-    viewProps.onKeyDown?.(event);
-    if (event.nativeEvent.key === ' ' && role !== 'button' && !isDisabled) {
+    const {key, repeat} = event.nativeEvent;
+    const isUnhandledActivation = isMultiTouch
+      ? key === ' ' || key === 'Enter'
+      : key === ' ' && role !== 'button';
+    onKeyDown?.(event);
+    if (isUnhandledActivation && !isDisabled && !repeat) {
       event.preventDefault();
       onPress();
     }
   };
 
   return (
-    <Pressable
-      {...sharedProps}
+    <Surface
+      {...viewProps}
+      role={role}
+      aria-label={label}
+      aria-checked={isChecked}
+      aria-selected={isSelected}
+      aria-expanded={isExpanded}
+      disabled={isDisabled}
+      delayLongPress={LONG_PRESS_MS}
+      onPress={() => onPress()}
       onKeyDown={handleKeyDown}
       style={({pressed}) => [
         style,
@@ -86,11 +53,5 @@ const PressArea = ({
     />
   );
 };
-
-const styles = StyleSheet.create({
-  pointer: {cursor: 'pointer'},
-  pressed: {opacity: PRESSED_OPACITY},
-  disabled: {opacity: DISABLED_OPACITY},
-});
 
 export default PressArea;

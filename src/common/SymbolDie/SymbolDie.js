@@ -34,7 +34,10 @@ const useStyles = createThemedStyles(({colors, radius, panel}) => ({
     borderColor: panel.base ? colors.track : colors.line,
     backgroundColor: colors.card,
   },
-  heldDie: {borderColor: colors.ink, backgroundColor: colors.ink},
+  heldDie: {
+    borderColor: panel.base ? colors.track : colors.ink,
+    backgroundColor: colors.ink,
+  },
   number: {
     position: 'absolute',
     top: 1,

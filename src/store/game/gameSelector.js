@@ -12,8 +12,14 @@ export const selectGamesInMemory = ({game: {current, closed}}) =>
 
 // The selectors below take the current game and are read through useGame.
 
+// A mark on most of a large table would single nobody out.
+const listMarkedSeats = game => {
+  const seats = listLeaders(getStandings(game)).map(({seat}) => seat);
+  return seats.length <= Math.max(2, game.players.length / 2) ? seats : [];
+};
+
 export const selectLeaderSeats = lruMemoize(
-  game => listLeaders(getStandings(game)).map(({seat}) => seat),
+  listMarkedSeats,
   (game, previousGame) => game.players === previousGame.players,
 );
 

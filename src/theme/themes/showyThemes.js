@@ -13,7 +13,7 @@ export const scoreboard = defineTheme({
     loss: '#FF7666',
     bar: '#0B0C0E',
   },
-  font: {family: 'Doto-Black', headingScale: 1.05},
+  font: {family: 'Doto-Black'},
   radius: {control: 4, card: 6},
   panel: {
     base: '#08090B',

@@ -48,7 +48,7 @@ export const chalk = defineTheme({
     borderStyle: 'dashed',
     pattern: 'hatching',
   },
-  backdrop: {pattern: 'smudges', color: '#FFFFFF', opacity: 0.04},
+  backdrop: {pattern: 'tallies', color: '#FFFFFF', opacity: 0.09},
   effects: {
     gain: {motion: 'tiltRight', burst: {shape: 'dust', direction: 'outward'}},
     loss: {motion: 'smear', burst: {shape: 'dust', direction: 'down'}},

@@ -35,32 +35,26 @@ const GameRow = ({summary, onOpen, onDelete}) => {
           />
         </View>
         <View style={layout.fill}>
-          <View style={styles.line}>
-            <AppText variant="strong" numberOfLines={1} style={styles.title}>
-              {title}
-            </AppText>
-            {!error && <Leader summary={summary} />}
-          </View>
-          <View style={layout.row}>
-            <AppText
-              variant="caption"
-              tone="mutedInk"
-              numberOfLines={1}
-              style={layout.fill}>
-              {detail}
-            </AppText>
-            {!error && (
-              <AppText variant="caption" tone="mutedInk">
-                {formatDay(
-                  t,
-                  i18n.language,
-                  summary.updatedAt,
-                  time.getTime().at,
-                )}
-              </AppText>
-            )}
-          </View>
+          <AppText variant="strong" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="mutedInk" numberOfLines={1}>
+            {detail}
+          </AppText>
         </View>
+        {!error && (
+          <View style={styles.result}>
+            <Leader summary={summary} />
+            <AppText variant="caption" tone="mutedInk" numberOfLines={1}>
+              {formatDay(
+                t,
+                i18n.language,
+                summary.updatedAt,
+                time.getTime().at,
+              )}
+            </AppText>
+          </View>
+        )}
       </PressArea>
       <IconButton
         testID="delete-game"

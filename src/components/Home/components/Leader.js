@@ -9,25 +9,27 @@ import {getPlayerName} from 'localization/gameText';
 import {hasScores} from 'rules/modes';
 import {listTopRanked} from 'rules/standings';
 import {useTheme} from 'theme/ThemeContext';
+import useStyles from '../styles';
 
 const Leader = ({summary}) => {
   const {t} = useTranslation();
   const theme = useTheme();
+  const styles = useStyles();
   const [leader, tiedLeader] = listTopRanked(summary.players);
-  const score = hasScores(summary) ? ` ${formatValue(leader.score)}` : '';
+  const score = hasScores(summary) ? formatValue(leader.score) : '';
 
   if (tiedLeader) {
     const isKnown = summary.isFinished || hasScores(summary);
     return (
       isKnown && (
         <AppText variant="strong" tone="mutedInk">
-          {t('home.tie') + score}
+          {t('home.tie')}
         </AppText>
       )
     );
   }
   return (
-    <View style={[layout.tightRow, layout.shrink]}>
+    <View style={styles.leader}>
       {summary.isFinished ? (
         <Icon
           name="trophy"
@@ -38,9 +40,10 @@ const Leader = ({summary}) => {
       ) : (
         <ColorDot color={leader.color} size={10} />
       )}
-      <AppText variant="strong" style={layout.shrink}>
-        {getPlayerName(t, leader) + score}
+      <AppText variant="strong" numberOfLines={1} style={layout.shrink}>
+        {getPlayerName(t, leader)}
       </AppText>
+      <AppText variant="strong">{score}</AppText>
     </View>
   );
 };

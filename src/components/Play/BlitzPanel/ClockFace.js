@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useDispatch} from 'react-redux';
+import useTouchGesture from 'common/useTouchGesture';
 import useGame from 'hooks/useGame';
 import {pressClock} from 'store/actions';
-import useTouchGesture from '../hooks/useTouchGesture';
 import {usePanel} from '../Panel/PanelContext';
 import PanelHeader from '../Panel/PanelHeader';
 import {getPanelMetrics} from '../Panel/panelMetrics';
@@ -60,9 +60,9 @@ const ClockFace = ({frame, phase}) => {
             {t('clocks.moveCount', {count: moveCount})}
           </PanelText>
         </PanelHeader>
-        <ClockDigits width={frame.width * 0.84} height={frame.height * 0.3} />
+        <ClockDigits width={frame.width * 0.84} height={frame.height * 0.34} />
         {hint && (
-          <View style={[styles.hint, {top: frame.height * 0.72}]}>
+          <View style={[styles.hint, {top: frame.height * 0.75}]}>
             {hint.icon && (
               <PanelIcon name={hint.icon} size={metrics.textSize + 4} />
             )}

@@ -10,6 +10,7 @@ import {computeBoardLayout} from './boardLayout';
 const ROUND_PANEL_ASPECT_RATIO = 2.2;
 const STRIP_MAX_HEIGHT = 84;
 const STRIP_MIN_HEIGHT = 48;
+const STRIP_NAME_HEIGHT = 24;
 
 const selectSeating = game => ({
   count: game.players.length,
@@ -24,7 +25,11 @@ const Board = ({frame}) => {
   const seating = useGame(selectSeating, shallowEqual);
   const stripHeight = Math.max(
     STRIP_MIN_HEIGHT,
-    Math.min(STRIP_MAX_HEIGHT, frame.height * 0.12),
+    Math.min(
+      STRIP_MAX_HEIGHT,
+      frame.height * 0.12,
+      frame.width / seating.count + STRIP_NAME_HEIGHT,
+    ),
   );
   const stripSpace = Strip ? stripHeight + BOARD_GAP : 0;
   const panelArea = {

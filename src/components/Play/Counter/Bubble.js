@@ -34,14 +34,14 @@ const Bubble = ({counterKey, size}) => {
   const digitsTop =
     (size.height - measureValue(numberFont, 0, size).height) / 2;
   const height = clampValue(
-    Math.min(digitsTop * 0.5, size.width * 0.26),
+    Math.min(digitsTop * 0.5, size.width * 0.22),
     20,
     44,
   );
   const frame = {
     height,
     top: digitsTop - height - clampValue(digitsTop * 0.1, 2, 20),
-    right: Math.max(4, size.width / 2 - 130),
+    right: Math.max(size.width * 0.05, size.width / 2 - 130),
     paddingHorizontal: height * 0.32,
   };
   return (

@@ -40,7 +40,7 @@ const Counter = ({counter, width, height, isWell, topInset = 0}) => {
   const canScale = useGame(game => game.options.doubling);
   const [scaleButtons, setScaleButtons] = useState(null);
   const {key} = counter;
-  const size = {width, height};
+  const size = {width, height, isWell};
   const label = getCounterLabel(t, counter);
   const testID = `counter-${seat}-${key}`;
 
@@ -94,7 +94,10 @@ const Counter = ({counter, width, height, isWell, topInset = 0}) => {
 
   return (
     <View
-      style={[size, isWell && [styles.well, {backgroundColor: colors.well}]]}>
+      style={[
+        {width, height},
+        isWell && [styles.well, {backgroundColor: colors.well}],
+      ]}>
       <CounterHints
         size={size}
         label={isWell ? label : null}

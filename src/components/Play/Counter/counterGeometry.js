@@ -4,14 +4,19 @@ import {formatValue} from 'localization/formatting';
 const NUMBER_WIDTH_RATIO = 0.88;
 // One and two digits share a size, so the number does not jump at 10.
 const MIN_SIZED_LENGTH = 2.4;
+// Wells are narrow, so a single digit takes more of their width.
+const WELL_MIN_SIZED_LENGTH = 1.7;
 // Below 0.5, so that the middle of each half is never on the digits.
 const DIGITS_MAX_HEIGHT_RATIO = 0.44;
 const SCALE_BUTTON_MAX_SIZE = 84;
 const SCALE_BUTTON_GAP = 6;
 
-export const measureValue = (fontFamily, value, {width, height}) => {
+export const measureValue = (fontFamily, value, {width, height, isWell}) => {
   const {length} = formatValue(value);
-  const sizedLength = Math.max(length, MIN_SIZED_LENGTH);
+  const sizedLength = Math.max(
+    length,
+    isWell && length === 1 ? WELL_MIN_SIZED_LENGTH : MIN_SIZED_LENGTH,
+  );
   const maxHeight = Math.min(
     height * DIGITS_MAX_HEIGHT_RATIO,
     14 + height * 0.23,

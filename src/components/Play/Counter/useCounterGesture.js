@@ -1,6 +1,5 @@
 import {useRef} from 'react';
-import {LONG_PRESS_MS} from 'common/PressArea/PressArea';
-import useTouchGesture from '../hooks/useTouchGesture';
+import useTouchGesture, {LONG_PRESS_MS} from 'common/useTouchGesture';
 import {INITIAL_TOUCH_STATE, reduceTouch} from './touchMachine';
 
 // The stock recognisers cannot do this: a two-finger double-tap also fires taps, and Pan drops its first step.

@@ -11,7 +11,7 @@ import ScoreBar from '../Panel/ScoreBar';
 import QuickChips, {countChipRows} from './QuickChips';
 
 const LIFE_BAR_HEIGHT = 6;
-const COUNTER_MIN_HEIGHT = 72;
+const COUNTER_MIN_HEIGHT = 88;
 
 const DuelPanel = ({seat, frame}) => {
   const {t} = useTranslation();

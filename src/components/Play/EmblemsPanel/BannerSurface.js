@@ -17,10 +17,7 @@ const BannerSurface = ({colors, frame}) => {
   return (
     <>
       {/* One pixel of overlap hides the seam between the two parts. */}
-      <PanelSurface
-        colors={colors}
-        style={[styles.bannerBody, {bottom: tailHeight - 1}]}
-      />
+      <PanelSurface colors={colors} bottomInset={tailHeight - 1} />
       <View aria-hidden style={styles.bannerTail}>
         <Svg width={width} height={tailHeight}>
           <Path

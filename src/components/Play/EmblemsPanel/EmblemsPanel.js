@@ -8,7 +8,7 @@ import BannerSurface, {getTailHeight} from './BannerSurface';
 import CoatOfArms from './CoatOfArms';
 import useStyles from './styles';
 
-const STACKED_MIN_HEIGHT = 190;
+const STACKED_MIN_HEIGHT = 230;
 
 const PanelArms = ({size}) => {
   const {seat, colors} = usePanel();
@@ -27,7 +27,8 @@ const EmblemsPanel = ({seat, frame}) => {
   const styles = useStyles();
   const metrics = getPanelMetrics(frame);
   const width = metrics.innerWidth;
-  const height = frame.height - metrics.headerHeight - getTailHeight(frame) / 2;
+  const height =
+    frame.height - metrics.headerHeight - getTailHeight(frame) * 0.8;
   const isStacked =
     frame.height >= STACKED_MIN_HEIGHT && frame.height > frame.width * 0.8;
   const armsSize = isStacked

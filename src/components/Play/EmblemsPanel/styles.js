@@ -7,11 +7,7 @@ export default createThemedStyles(({colors, radius}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  bannerBody: {
-    borderBottomWidth: 0,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-  },
+
   bannerTail: {position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none'},
   strip: {
     position: 'absolute',

@@ -22,7 +22,7 @@ const PanelHeader = ({
       style={[
         styles.header,
         isOverlay && styles.overlayHeader,
-        {height, paddingLeft: padding + 2, paddingRight: padding},
+        {height, paddingHorizontal: padding + 2},
       ]}>
       <PanelText size={textSize} style={layout.fill}>
         {name}

@@ -3,7 +3,7 @@ import {PANEL_GAP} from './panelMetrics';
 import PanelRow, {PanelStack} from './PanelRow';
 import TrayButton from './TrayButton';
 
-const TITLE_MIN_WIDTH = 150;
+const TITLE_MIN_WIDTH = 130;
 
 /** Lays out `Counters` ({width, height}) with a tray button below or, in a short panel, beside them. */
 const PanelWithTray = ({metrics, Counters, ...trayProps}) => {

@@ -1,4 +1,5 @@
 import {clampValue} from 'rules/limits';
+import {BUTTON_HEIGHT} from 'theme/metrics';
 import {PANEL_GAP} from '../Panel/panelMetrics';
 
 const STACKED_MIN_HEIGHT = 190;
@@ -55,9 +56,12 @@ export const computeRoundLayout = (
 
   // In a narrow panel the header spans the controls too, so that the name has room.
   const isNarrow = width < ROW_MIN_WIDTH;
-  const totalWidth = width * 0.48;
+  const totalWidth = width * (isNarrow ? 0.58 : 0.48);
   const controlsTop = isNarrow ? headerHeight : padding;
-  const controlHeight = Math.min(CONTROL_MAX_HEIGHT, bottom - controlsTop);
+  const controlHeight = Math.min(
+    isNarrow ? BUTTON_HEIGHT : CONTROL_MAX_HEIGHT,
+    bottom - controlsTop,
+  );
   const controls = {
     left: totalWidth,
     top: (controlsTop + bottom - controlHeight) / 2,

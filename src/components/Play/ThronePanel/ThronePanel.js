@@ -12,7 +12,10 @@ import PanelWithTray from '../Panel/PanelWithTray';
 import DiceTray, {measureDiceTray} from './DiceTray';
 
 const HEALTH_WIDTH_RATIO = 0.64;
-const COUNTER_MIN_HEIGHT = 84;
+const LAYOUTS = [
+  {isInline: false, counterMinHeight: 116},
+  {isInline: true, counterMinHeight: 84},
+];
 const DIE_MIN_SIZE = 40;
 
 const VitalCounters = ({width, height}) => {
@@ -33,19 +36,15 @@ const VitalCounters = ({width, height}) => {
 
 /** Prefers Roll on its own row, then in line with the dice. Returns undefined if neither fits. */
 const chooseDiceLayout = ({innerWidth, innerHeight}) =>
-  [false, true]
-    .map(isInline => {
-      const {dieSize, height} = measureDiceTray(innerWidth, isInline);
-      return {
-        isInline,
-        dieSize,
-        counterHeight: innerHeight - height - PANEL_GAP,
-      };
-    })
-    .find(
-      ({dieSize, counterHeight}) =>
-        dieSize >= DIE_MIN_SIZE && counterHeight >= COUNTER_MIN_HEIGHT,
-    );
+  LAYOUTS.map(({isInline, counterMinHeight}) => {
+    const {dieSize, height} = measureDiceTray(innerWidth, isInline);
+    const counterHeight = innerHeight - height - PANEL_GAP;
+    return {
+      isInline,
+      counterHeight,
+      fits: dieSize >= DIE_MIN_SIZE && counterHeight >= counterMinHeight,
+    };
+  }).find(({fits}) => fits);
 
 const ThronePanel = ({seat, frame}) => {
   const {t} = useTranslation();
