@@ -382,7 +382,7 @@ export default {
     roundCount_one: '{{count}} manche',
     roundCount_other: '{{count}} manches',
     seriesLead: '{{name}} mène la série {{first}} à {{second}}',
-    seriesTied: '{{first}} partout dans la série',
+    seriesTied: 'série à égalité, {{first}} à {{second}}',
     seriesWins_one: '{{count}} victoire dans la série',
     seriesWins_other: '{{count}} victoires dans la série',
     reopen: 'Rouvrir',

@@ -1,7 +1,7 @@
 import {applyMiddleware, legacy_createStore as createStore} from 'redux';
 import createSagaMiddleware from 'redux-saga';
 import reduceRoot from './reducers';
-import runSagas from './sagas';
+import rootSagas from './sagas';
 
 // Reducers stay pure because the time arrives in the action.
 const createTimeMiddleware = timeService => () => next => action =>
@@ -13,6 +13,6 @@ export const createAppStore = (services, i18n) => {
     reduceRoot,
     applyMiddleware(createTimeMiddleware(services.time), sagaMiddleware),
   );
-  const rootTask = sagaMiddleware.run(runSagas);
-  return {...store, stopSagas: () => rootTask.cancel()};
+  const tasks = rootSagas.map(saga => sagaMiddleware.run(saga));
+  return {...store, stopSagas: () => tasks.forEach(task => task.cancel())};
 };

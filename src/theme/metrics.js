@@ -1,5 +1,6 @@
 export const TOUCH_TARGET = 44;
 export const BUTTON_HEIGHT = 48;
+export const HEADER_HEIGHT = 50;
 export const SCREEN_PADDING = 16;
 export const CARD_PADDING = 12;
 export const CONTENT_MAX_WIDTH = 720;

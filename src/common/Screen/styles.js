@@ -1,7 +1,5 @@
-import {CONTENT_MAX_WIDTH, SCREEN_PADDING} from 'theme/metrics';
+import {CONTENT_MAX_WIDTH, HEADER_HEIGHT, SCREEN_PADDING} from 'theme/metrics';
 import {createThemedStyles} from 'theme/ThemeContext';
-
-export const HEADER_HEIGHT = 50;
 
 export default createThemedStyles(({colors}) => ({
   ground: {flex: 1, overflow: 'hidden', backgroundColor: colors.ground},

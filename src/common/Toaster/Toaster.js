@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import AppText from 'common/AppText/AppText';
 import {useIsMotionEnabled} from 'common/contexts';
 import layout from 'common/layout';
-import {HEADER_HEIGHT} from 'common/Screen/styles';
+import {HEADER_HEIGHT} from 'theme/metrics';
 import {createThemedStyles} from 'theme/ThemeContext';
 
 const VISIBILITY_MS = 5000;
@@ -27,7 +27,7 @@ const TOAST_TYPES = {
 };
 
 export const showToast = text =>
-  Toast.show({type: 'message', text1: text, visibilityTime: VISIBILITY_MS});
+  Toast.show({text1: text, visibilityTime: VISIBILITY_MS});
 
 // The overlay ignores touches, so a toast never takes a tap from the board.
 const Toaster = () => {
@@ -36,6 +36,7 @@ const Toaster = () => {
   return (
     <View style={layout.overlay}>
       <Toast
+        type="message"
         config={TOAST_TYPES}
         topOffset={insets.top + HEADER_HEIGHT}
         swipeable={false}

@@ -1,4 +1,4 @@
-import {HEADER_HEIGHT} from 'common/Screen/styles';
+import {HEADER_HEIGHT} from 'theme/metrics';
 
 export const BOARD_GAP = 8;
 const BAR_HEIGHT = 68;

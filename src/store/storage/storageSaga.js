@@ -1,12 +1,14 @@
 import {buffers, eventChannel} from 'redux-saga';
 import {
   call,
+  cancel,
   fork,
   getContext,
   put,
   race,
   select,
   setContext,
+  spawn,
   take,
 } from 'redux-saga/effects';
 import {
@@ -40,11 +42,14 @@ function* loadInitialState() {
 
 /** Every saga that uses storage runs under this one, and stops when the lock is lost. */
 function* runStorageSagas() {
-  yield setContext({storageMutex: createStorageMutex()});
-  yield fork(runSerially, loadInitialState);
-  yield fork(watchChanges);
-  yield fork(watchLibrary);
-  yield fork(watchBackup);
+  // Detached, so that an error in one of them cannot stop the writer.
+  const detachedTasks = [yield spawn(watchLibrary), yield spawn(watchBackup)];
+  try {
+    yield fork(runSerially, loadInitialState);
+    yield call(watchChanges);
+  } finally {
+    yield cancel(detachedTasks);
+  }
 }
 
 /** Saves until the state stops changing. Returns false if a write fails. */
@@ -92,6 +97,7 @@ function* takeLossEvent(lockEvents) {
 }
 
 export default function* watchStorage() {
+  yield setContext({storageMutex: createStorageMutex()});
   // Only browsers, where two tabs share one database, have a lock.
   const storageLock = yield getContext('storageLock');
   if (!storageLock) {

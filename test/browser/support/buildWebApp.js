@@ -1,0 +1,4 @@
+module.exports = async function buildWebApp() {
+  const {build} = await import('vite');
+  await build({logLevel: 'warn'});
+};
