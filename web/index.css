@@ -29,7 +29,7 @@ body {
 }
 
 /* Two tones, so that the ring shows on any panel and in any theme. */
-:focus-visible {
+:where([data-input='keyboard'] :focus) {
   outline: 3px solid #fff;
   outline-offset: -3px;
   box-shadow: 0 0 0 3px #0a1a2b;

@@ -9,7 +9,21 @@ const preventBrowserGesture = event => {
   }
 };
 
+// :focus-visible would also show a ring after a touch whose click was prevented.
+const trackInputKind = (eventName, input) =>
+  document.addEventListener(
+    eventName,
+    () => {
+      if (document.body.dataset.input !== input) {
+        document.body.dataset.input = input;
+      }
+    },
+    true,
+  );
+
 export const startApp = services => {
+  trackInputKind('keydown', 'keyboard');
+  trackInputKind('pointerdown', 'pointer');
   document.addEventListener('touchend', preventBrowserGesture, {
     passive: false,
   });

@@ -14,6 +14,7 @@ export default {
     increase: '{{name}}: one more',
     decrease: '{{name}}: one fewer',
     becomes: 'becomes',
+    and: '{{first}} and {{last}}',
   },
   dates: {
     today: 'Today',
@@ -411,7 +412,7 @@ export default {
       mode: 'Mode',
       games: 'Games',
       wins: 'Wins',
-      rate: 'Rate',
+      rate: '%',
       best: 'Best',
       opponent: 'Against',
       ahead: 'Won',

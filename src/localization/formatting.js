@@ -73,4 +73,13 @@ export const formatDuration = (t, durationMs) => {
       });
 };
 
+// Hermes has no Intl.ListFormat.
+export const formatList = (t, items) =>
+  items.length === 1
+    ? items[0]
+    : t('common.and', {
+        first: items.slice(0, -1).join(', '),
+        last: items.at(-1),
+      });
+
 export const joinDetails = details => details.filter(Boolean).join(' · ');

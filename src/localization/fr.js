@@ -15,6 +15,7 @@ export default {
     increase: '{{name}} : un de plus',
     decrease: '{{name}} : un de moins',
     becomes: 'devient',
+    and: '{{first}} et {{last}}',
   },
   dates: {
     today: 'Aujourd’hui',
@@ -193,7 +194,7 @@ export default {
   },
   play: {
     turn: 'Tour {{number}}',
-    round: 'Manche {{number}}',
+    round: 'Manche {{number}}',
     roundOf: 'Manche {{number}}/{{total}}',
     firstTo: 'Objectif {{value}}',
     endsAt: 'Fin à {{value}}',
@@ -418,7 +419,7 @@ export default {
       mode: 'Mode',
       games: 'Parties',
       wins: 'Vict.',
-      rate: 'Taux',
+      rate: '%',
       best: 'Record',
       opponent: 'Contre',
       ahead: 'Vict.',

@@ -1,21 +1,22 @@
 import {Text} from 'react-native';
-import useStyles from './styles';
-
-const FONT_SCALE_MAX = 2;
+import {FONT_SCALE_MAX} from 'theme/textScale';
+import {useTheme} from 'theme/ThemeContext';
+import getStyles from './styles';
 
 /** `variant` is a step of the type scale and `tone` is a colour role. */
 const AppText = ({
   variant = 'body',
   tone = 'ink',
   isCentered,
+  maxFontSizeMultiplier = FONT_SCALE_MAX,
   style,
   ...textProps
 }) => {
-  const styles = useStyles();
+  const styles = getStyles(useTheme(), maxFontSizeMultiplier);
   return (
     <Text
-      maxFontSizeMultiplier={FONT_SCALE_MAX}
       {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         styles[variant],
         styles[tone],

@@ -1,6 +1,7 @@
-import {Platform} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {weakMapMemoize} from 'reselect';
 import {FONTS} from 'theme/metrics';
-import {createThemedStyles} from 'theme/ThemeContext';
+import {scaleFontSize} from 'theme/textScale';
 
 const TONES = [
   'ink',
@@ -13,21 +14,17 @@ const TONES = [
   'card',
 ];
 
-// Phones scale text by the system's size. A browser does so only for rem units.
-export const scaleFontSize = size =>
-  Platform.OS === 'web' ? `${size / 16}rem` : size;
-
-export default createThemedStyles(({colors, headingFont}) => {
+export default weakMapMemoize(({colors, headingFont}, maxScale) => {
   const defineText = (fontFamily, size) => ({
     fontFamily,
-    fontSize: scaleFontSize(size),
+    fontSize: scaleFontSize(size, maxScale),
     includeFontPadding: false,
   });
   const defineHeading = (fontFamily, size) =>
     headingFont
       ? defineText(headingFont.family, size * headingFont.headingScale)
       : defineText(fontFamily, size);
-  return {
+  return StyleSheet.create({
     title: defineHeading(FONTS.bold, 26),
     heading: defineHeading(FONTS.semibold, 17),
     figure: defineText(FONTS.bold, 20),
@@ -37,5 +34,5 @@ export default createThemedStyles(({colors, headingFont}) => {
     caption: defineText(FONTS.regular, 13),
     centered: {textAlign: 'center'},
     ...Object.fromEntries(TONES.map(tone => [tone, {color: colors[tone]}])),
-  };
+  });
 });

@@ -27,6 +27,7 @@ const Segmented = ({label, choices, value, onChange, isTabList}) => {
             ]}>
             <AppText
               variant={choices.length > 2 ? 'label' : 'strong'}
+              maxFontSizeMultiplier={1.25}
               isCentered>
               {title}
             </AppText>

@@ -1,5 +1,5 @@
-import {scaleFontSize} from 'common/AppText/styles';
 import {FONTS, TOUCH_TARGET} from 'theme/metrics';
+import {scaleFontSize} from 'theme/textScale';
 import {createThemedStyles} from 'theme/ThemeContext';
 
 export default createThemedStyles(({colors, radius}) => ({

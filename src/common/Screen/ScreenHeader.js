@@ -30,7 +30,7 @@ const ScreenHeader = ({title, onBack, style, children}) => {
         aria-level={1}
         variant={onBack ? 'heading' : 'title'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={onBack ? 1.2 : 1}
         style={[layout.fill, !onBack && styles.rootTitle]}>
         {title}
       </AppText>

@@ -14,6 +14,7 @@ const SheetContent = ({
   hasOwnScroll,
   footer,
   testID,
+  scrollRef,
   children,
 }) => {
   const {t} = useTranslation();
@@ -43,6 +44,8 @@ const SheetContent = ({
         <View style={[styles.content, styles.body]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
+          style={styles.scroll}
           keyboardShouldPersistTaps="always"
           contentContainerStyle={styles.body}>
           {children}

@@ -18,9 +18,11 @@ export default createThemedStyles(({colors, radius}) => ({
   },
   sideSheet: {flex: 1, backgroundColor: colors.card},
   content: {flexGrow: 1, flexShrink: 1},
+  scroll: {flexGrow: 0},
+  columns: {flexDirection: 'row', gap: SCREEN_PADDING},
   header: {
-    minHeight: 56,
-    paddingTop: 6,
+    paddingTop: 10,
+    paddingBottom: 2,
     paddingLeft: SCREEN_PADDING,
     paddingRight: 8,
     flexDirection: 'row',

@@ -59,7 +59,7 @@ const FinishedGame = ({onBack}) => {
           <AppText
             variant="label"
             tone="mutedInk"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             numberOfLines={1}
             style={styles.gameLength}>
             {formatGameLength(t, game)}

@@ -1,4 +1,5 @@
 import {SCREEN_PADDING} from 'theme/metrics';
+import {scaleWidth} from 'theme/textScale';
 import {createThemedStyles} from 'theme/ThemeContext';
 
 export default createThemedStyles(({colors, radius}) => ({
@@ -19,7 +20,16 @@ export default createThemedStyles(({colors, radius}) => ({
     alignItems: 'center',
     gap: 10,
   },
-  result: {maxWidth: '38%', alignItems: 'flex-end'},
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+  description: {flex: 1, minWidth: scaleWidth(78)},
+  result: {flexShrink: 1, maxWidth: scaleWidth(120), alignItems: 'flex-end'},
   leader: {
     maxWidth: '100%',
     flexDirection: 'row',

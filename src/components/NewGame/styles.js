@@ -1,5 +1,5 @@
-import {scaleFontSize} from 'common/AppText/styles';
 import {TOUCH_TARGET} from 'theme/metrics';
+import {scaleFontSize, scaleWidth} from 'theme/textScale';
 import {createThemedStyles} from 'theme/ThemeContext';
 
 export default createThemedStyles(({colors, radius}) => ({
@@ -7,7 +7,7 @@ export default createThemedStyles(({colors, radius}) => ({
   modeTile: {
     flexGrow: 1,
     flexBasis: '22%',
-    minWidth: scaleFontSize(66),
+    minWidth: scaleWidth(66),
     minHeight: 78,
     gap: 2,
     borderRadius: radius.control,

@@ -1,4 +1,5 @@
 import {SCREEN_PADDING, TOUCH_TARGET} from 'theme/metrics';
+import {scaleWidth} from 'theme/textScale';
 import {createThemedStyles} from 'theme/ThemeContext';
 
 export default createThemedStyles(({colors, radius}) => ({
@@ -27,7 +28,7 @@ export default createThemedStyles(({colors, radius}) => ({
     alignItems: 'center',
     columnGap: 10,
   },
-  rowText: {flex: 1, minWidth: 110},
+  rowText: {flex: 1, minWidth: scaleWidth(126)},
   face: {
     flex: 1,
     paddingBottom: 4,

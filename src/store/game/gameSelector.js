@@ -1,6 +1,7 @@
 import {lruMemoize} from 'reselect';
 import {getCounterId, hasMergeWindow} from 'rules/counters';
 import {getEndReason} from 'rules/ending';
+import {hasScores} from 'rules/modes';
 import {getStandings, listLeaders} from 'rules/standings';
 
 export const selectGame = state => state.game.current;
@@ -15,7 +16,8 @@ export const selectGamesInMemory = ({game: {current, closed}}) =>
 // A mark on most of a large table would single nobody out.
 const listMarkedSeats = game => {
   const seats = listLeaders(getStandings(game)).map(({seat}) => seat);
-  return seats.length <= Math.max(2, game.players.length / 2) ? seats : [];
+  const maxCount = hasScores(game) ? Math.max(2, game.players.length / 2) : 1;
+  return seats.length <= maxCount ? seats : [];
 };
 
 export const selectLeaderSeats = lruMemoize(

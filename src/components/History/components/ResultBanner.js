@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from 'common/Banner/Banner';
-import {joinDetails} from 'localization/formatting';
+import {formatList, joinDetails} from 'localization/formatting';
 import {formatScore, getPlayerName} from 'localization/gameText';
 import {hasScores} from 'rules/modes';
 import {getStandings, listTopRanked} from 'rules/standings';
@@ -10,7 +10,10 @@ const ResultBanner = ({game, note, hasIcon = true}) => {
   const topRanked = listTopRanked(getStandings(game));
   const winners = topRanked.map(({seat}) => game.players[seat]);
   const isDraw = winners.length > 1 && winners.length === game.players.length;
-  const names = winners.map(player => getPlayerName(t, player)).join(', ');
+  const names = formatList(
+    t,
+    winners.map(player => getPlayerName(t, player)),
+  );
   return (
     <Banner
       testID="result"

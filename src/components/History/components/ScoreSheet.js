@@ -15,7 +15,8 @@ import {createScoreSheetFile} from '../scoreSheetCsv';
 import useStyles, {LABEL_COLUMN_WIDTH} from '../styles';
 import ScoreRow from './ScoreRow';
 
-const COLUMN_MIN_WIDTH = 64;
+const COLUMN_MIN_WIDTH = 51;
+const DIGIT_WIDTH = 12;
 
 /** With `onCorrect`, pressing a round's cell calls it with {seat, round, score}. */
 const ScoreSheet = ({width, onCorrect}) => {
@@ -28,9 +29,14 @@ const ScoreSheet = ({width, onCorrect}) => {
   const rows = buildScoreSheet(game);
   const names = game.players.map(player => getPlayerName(t, player));
   const startScores = listStartScores(game);
+  const totals = game.players.map(player => getScore(game, player));
+  const columnWidth = Math.max(
+    COLUMN_MIN_WIDTH,
+    ...totals.map(total => String(total).length * DIGIT_WIDTH),
+  );
   const tableWidth = Math.max(
     width,
-    LABEL_COLUMN_WIDTH + names.length * COLUMN_MIN_WIDTH * fontScale,
+    LABEL_COLUMN_WIDTH + names.length * columnWidth * fontScale,
   );
   const hintKey =
     rows.length === 0 ? 'scoreSheet.empty' : onCorrect && 'scoreSheet.hint';
@@ -44,6 +50,7 @@ const ScoreSheet = ({width, onCorrect}) => {
               variant="caption"
               tone="mutedInk"
               numberOfLines={1}
+              maxFontSizeMultiplier={1}
               style={styles.labelCell}>
               {t('scoreSheet.round')}
             </AppText>
@@ -82,7 +89,7 @@ const ScoreSheet = ({width, onCorrect}) => {
           <ScoreRow
             testID="score-sheet-total"
             label={t('scoreSheet.total')}
-            scores={game.players.map(player => getScore(game, player))}
+            scores={totals}
             isTotal
           />
         </View>

@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import AppText from 'common/AppText/AppText';
 import IconButton from 'common/Button/IconButton';
 import Icon from 'common/Icon/Icon';
-import layout from 'common/layout';
 import PressArea from 'common/PressArea/PressArea';
 import useServices from 'hooks/useServices';
 import {formatDay} from 'localization/formatting';
@@ -34,27 +33,29 @@ const GameRow = ({summary, onOpen, onDelete}) => {
             tone={isFinished ? 'ink' : 'card'}
           />
         </View>
-        <View style={layout.fill}>
-          <AppText variant="strong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" tone="mutedInk" numberOfLines={1}>
-            {detail}
-          </AppText>
-        </View>
-        {!error && (
-          <View style={styles.result}>
-            <Leader summary={summary} />
+        <View style={styles.texts}>
+          <View style={styles.description}>
+            <AppText variant="strong" numberOfLines={2}>
+              {title}
+            </AppText>
             <AppText variant="caption" tone="mutedInk" numberOfLines={1}>
-              {formatDay(
-                t,
-                i18n.language,
-                summary.updatedAt,
-                time.getTime().at,
-              )}
+              {detail}
             </AppText>
           </View>
-        )}
+          {!error && (
+            <View style={styles.result}>
+              <Leader summary={summary} />
+              <AppText variant="caption" tone="mutedInk" numberOfLines={1}>
+                {formatDay(
+                  t,
+                  i18n.language,
+                  summary.updatedAt,
+                  time.getTime().at,
+                )}
+              </AppText>
+            </View>
+          )}
+        </View>
       </PressArea>
       <IconButton
         testID="delete-game"

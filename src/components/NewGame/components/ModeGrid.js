@@ -36,7 +36,7 @@ const ModeGrid = ({value, onChange}) => {
                 variant="label"
                 tone={tone}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+
                 style={styles.modeName}>
                 {t(`modes.${id}.name`)}
               </AppText>

@@ -15,24 +15,21 @@ import useStyles from '../styles';
 const formatCount = (text, count) => (count > 1 ? `${text} ×${count}` : text);
 
 const describeDeck = (t, {startHealth, heroes, move, sidekicks, variants}) => {
+  const formatHealth = health =>
+    t('units.health', {count: health, value: health});
   const sidekickChoices =
     variants?.map(({overrides}) => overrides.sidekicks[0]) ??
     sidekicks.slice(0, 1);
-  return joinDetails([
-    formatCount(
-      t('units.health', {count: startHealth, value: startHealth}),
-      heroes?.length,
-    ),
+  const sidekickNames = sidekickChoices
+    .map(sidekick => getLocalizedName(t, sidekick))
+    .join(' / ');
+  const heroLine = joinDetails([
+    formatCount(formatHealth(startHealth), heroes?.length),
     t('matchless.move', {move}),
-    formatCount(
-      sidekickChoices
-        .map(
-          sidekick => `${getLocalizedName(t, sidekick)} (${sidekick.health})`,
-        )
-        .join(' / '),
-      sidekicks.length,
-    ),
   ]);
+  return sidekicks.length === 0
+    ? heroLine
+    : `${heroLine}\n${joinDetails([formatCount(sidekickNames, sidekicks.length), formatHealth(sidekicks[0].health)])}`;
 };
 
 const DicePreview = ({faces}) => {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -7,6 +7,7 @@ import Chip from 'common/Choice/Chip';
 import FieldRow from 'common/Field/FieldRow';
 import StepperRow from 'common/Field/StepperRow';
 import layout from 'common/layout';
+import SheetColumns from 'common/Sheet/SheetColumns';
 import SheetContent from 'common/Sheet/SheetContent';
 import useGame from 'hooks/useGame';
 import {
@@ -38,6 +39,13 @@ const DiceSheet = () => {
   const [count, setCount] = useState(1);
   const {value: sides, error} = parseIntegerInRange(sidesText, SIDES_RANGE);
 
+  const scrollRef = useRef(null);
+
+  const handleRoll = () => {
+    dispatch(rollDice(sides, count));
+    scrollRef.current.scrollTo({y: 0, animated: false});
+  };
+
   const footer = (
     <View style={layout.wrappingRow}>
       {hasOpponents && (
@@ -53,53 +61,57 @@ const DiceSheet = () => {
         testID="dice-roll"
         title={t('dice.roll')}
         isDisabled={Boolean(error)}
-        onPress={() => dispatch(rollDice(sides, count))}
+        onPress={handleRoll}
         style={layout.grow}
       />
     </View>
   );
 
   return (
-    <SheetContent title={t('dice.title')} footer={footer}>
-      <RollResult roll={lastRoll === rollAtOpening ? null : lastRoll} />
-      <View
-        role="radiogroup"
-        aria-label={t('dice.presets')}
-        style={layout.wrappingRow}>
-        {PRESET_SIDES.map(preset => (
-          <Chip
-            key={preset}
-            testID={`die-${preset}`}
-            role="radio"
-            title={
-              preset === COIN_SIDES
-                ? t('dice.coin')
-                : t('dice.die', {sides: preset})
-            }
-            isChecked={preset === sides}
-            onPress={() => setSidesText(String(preset))}
-            style={styles.preset}
-          />
-        ))}
-      </View>
-      <View>
-        <StepperRow
-          testID="dice"
-          title={t('dice.quantity')}
-          value={count}
-          min={1}
-          max={DICE_COUNT_MAX}
-          onChange={setCount}
-        />
-        <FieldRow
-          testID="dice-sides"
-          title={t('dice.sides')}
-          min={SIDES_RANGE.min}
-          value={sidesText}
-          error={error}
-          onChangeText={setSidesText}
-        />
-      </View>
+    <SheetContent title={t('dice.title')} footer={footer} scrollRef={scrollRef}>
+      <SheetColumns>
+        <RollResult roll={lastRoll === rollAtOpening ? null : lastRoll} />
+        <>
+          <View
+            role="radiogroup"
+            aria-label={t('dice.presets')}
+            style={layout.wrappingRow}>
+            {PRESET_SIDES.map(preset => (
+              <Chip
+                key={preset}
+                testID={`die-${preset}`}
+                role="radio"
+                title={
+                  preset === COIN_SIDES
+                    ? t('dice.coin')
+                    : t('dice.die', {sides: preset})
+                }
+                isChecked={preset === sides}
+                onPress={() => setSidesText(String(preset))}
+                style={styles.preset}
+              />
+            ))}
+          </View>
+          <View>
+            <StepperRow
+              testID="dice"
+              title={t('dice.quantity')}
+              value={count}
+              min={1}
+              max={DICE_COUNT_MAX}
+              onChange={setCount}
+            />
+            <FieldRow
+              testID="dice-sides"
+              title={t('dice.sides')}
+              min={SIDES_RANGE.min}
+              value={sidesText}
+              error={error}
+              onChangeText={setSidesText}
+            />
+          </View>
+        </>
+      </SheetColumns>
     </SheetContent>
   );
 };

@@ -5,7 +5,7 @@ import Button from 'common/Button/Button';
 import Segmented from 'common/Choice/Segmented';
 import FieldError from 'common/Field/FieldError';
 import Keypad from 'common/Keypad/Keypad';
-import layout from 'common/layout';
+import SheetColumns from 'common/Sheet/SheetColumns';
 import SheetContent from 'common/Sheet/SheetContent';
 import {useSheet} from 'common/Sheet/SheetContext';
 import {joinDetails} from 'localization/formatting';
@@ -19,7 +19,6 @@ import useEntryText from './useEntryText';
 
 const TALL_KEY_HEIGHT = 56;
 const TALL_SHEET_HEIGHT = 640;
-const SHORT_SHEET_HEIGHT = 480;
 
 /** Direct entry. `onSave` receives {kind, amount, result}, where `result` is not yet clamped. */
 const NumberEntry = ({
@@ -33,7 +32,7 @@ const NumberEntry = ({
 }) => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {width, height} = useSheet();
+  const {height} = useSheet();
   const {text, setText, pressKey} = useEntryText();
   const [kind, setKind] = useState(initialKind);
   const [savedFromValue, setSavedFromValue] = useState(null);
@@ -41,7 +40,6 @@ const NumberEntry = ({
   const oldValue = savedFromValue ?? value;
   const {value: amount, error} = parseInteger(text);
   const result = kind === 'set' ? amount : oldValue + amount;
-  const isSideBySide = height < SHORT_SHEET_HEIGHT && width > height;
 
   const saveEntry = () => {
     if (!error && savedFromValue === null) {
@@ -54,8 +52,8 @@ const NumberEntry = ({
     <SheetContent
       title={joinDetails([getPlayerName(t, player), subject])}
       dotColor={player.color}>
-      <View style={isSideBySide ? styles.columns : layout.stack}>
-        <View style={[layout.stack, isSideBySide && layout.fill]}>
+      <SheetColumns>
+        <>
           {children}
           <Segmented
             label={t('entry.operation')}
@@ -77,25 +75,21 @@ const NumberEntry = ({
             />
             {error?.code !== 'empty' && <FieldError error={error} />}
           </View>
-        </View>
-        <View style={isSideBySide && layout.fill}>
-          <Keypad
-            keyHeight={
-              height < TALL_SHEET_HEIGHT && !isSideBySide
-                ? BUTTON_HEIGHT
-                : TALL_KEY_HEIGHT
-            }
-            onKeyPress={pressKey}>
-            <Button
-              testID="entry-save"
-              title={t('entry.save')}
-              isDisabled={Boolean(error)}
-              onPress={saveEntry}
-              style={styles.save}
-            />
-          </Keypad>
-        </View>
-      </View>
+        </>
+        <Keypad
+          keyHeight={
+            height < TALL_SHEET_HEIGHT ? BUTTON_HEIGHT : TALL_KEY_HEIGHT
+          }
+          onKeyPress={pressKey}>
+          <Button
+            testID="entry-save"
+            title={t('entry.save')}
+            isDisabled={Boolean(error)}
+            onPress={saveEntry}
+            style={styles.save}
+          />
+        </Keypad>
+      </SheetColumns>
     </SheetContent>
   );
 };

@@ -2,7 +2,6 @@ import {FONTS} from 'theme/metrics';
 import {createThemedStyles} from 'theme/ThemeContext';
 
 export default createThemedStyles(({colors, radius}) => ({
-  columns: {flexDirection: 'row', gap: 16},
   field: {
     paddingHorizontal: 10,
     borderWidth: 2,

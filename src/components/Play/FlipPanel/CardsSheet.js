@@ -25,8 +25,12 @@ const toggleCard = (cards, card) =>
     ? cards.filter(other => other !== card)
     : [...cards, card];
 
-const PlayingCard = props => (
-  <Chip {...props} role="checkbox" style={styles.card} />
+const PlayingCard = ({isModifier, ...props}) => (
+  <Chip
+    {...props}
+    role="checkbox"
+    style={[styles.card, isModifier && styles.modifier]}
+  />
 );
 
 const CardsSheet = ({seat}) => {
@@ -90,6 +94,7 @@ const CardsSheet = ({seat}) => {
       <View style={styles.cards}>
         <PlayingCard
           testID="card-double"
+          isModifier
           title="×2"
           isChecked={isDoubled}
           onPress={() => setHand({...hand, isDoubled: !isDoubled})}
@@ -98,6 +103,7 @@ const CardsSheet = ({seat}) => {
           <PlayingCard
             key={card}
             testID={`card-plus-${card}`}
+            isModifier
             title={formatDelta(card)}
             isChecked={bonuses.includes(card)}
             onPress={() =>

@@ -8,7 +8,7 @@ import {usePlay} from '../PlayContext';
 import {DraftEntrySheet} from '../Sheets';
 import styles from './styles';
 
-const PLACEHOLDER_MIN_WIDTH = 104;
+const PLACEHOLDER_MIN_WIDTH = 88;
 const CHARACTER_WIDTH_EM = 0.68;
 
 const formatDraft = (t, draft) =>

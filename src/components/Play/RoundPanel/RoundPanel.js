@@ -11,7 +11,7 @@ import DraftButton from './DraftButton';
 import {computeRoundLayout} from './roundLayout';
 import styles from './styles';
 
-const DEALER_TEXT_MIN_WIDTH = 160;
+const DEALER_TEXT_MIN_WIDTH = 140;
 
 /** A total and a round draft. `SideButton` sits beside the draft and `DraftActions` in its sheet. */
 const RoundPanel = ({seat, frame, SideButton, DraftActions}) => {

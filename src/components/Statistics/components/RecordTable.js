@@ -16,7 +16,7 @@ const RecordTable = ({columns, rows, testID}) => (
             role="columnheader"
             variant="caption"
             tone="mutedInk"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1}
             style={getCellStyle(index)}>
             {column}
           </AppText>
@@ -29,7 +29,7 @@ const RecordTable = ({columns, rows, testID}) => (
               key={index}
               role="cell"
               variant="label"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.25}
               style={getCellStyle(index)}>
               {cell}
             </AppText>
