@@ -34,6 +34,7 @@ const removeAlpha = png =>
   PNG.sync.write(PNG.sync.read(png), {colorType: RGB_COLOR_TYPE});
 
 const listOutputs = () => [
+  ['src/assets/logo.png', renderPng(mark, 120)],
   ['web/public/icons/favicon.svg', mark],
   [
     'web/public/icons/apple-touch-icon.png',

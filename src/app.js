@@ -1,5 +1,4 @@
 import {I18nextProvider} from 'react-i18next';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -39,11 +38,9 @@ export const createApp = services => {
         <ServicesContext value={services}>
           <BackButtonContext value={services.backButton}>
             <AppearanceProvider>
-              <GestureHandlerRootView>
-                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                  <Shell Navigator={AppStack} />
-                </SafeAreaProvider>
-              </GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <Shell Navigator={AppStack} />
+              </SafeAreaProvider>
             </AppearanceProvider>
           </BackButtonContext>
         </ServicesContext>

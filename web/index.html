@@ -15,6 +15,21 @@
     <meta name="apple-mobile-web-app-title" content="Pipkeep" />
     <link rel="icon" href="/icons/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <link
+      rel="preload"
+      href="./fonts/MaterialDesignIcons-icons.woff2"
+      as="font"
+      crossorigin />
+    <link
+      rel="preload"
+      href="./fonts/Poppins-SemiBold-basic.woff2"
+      as="font"
+      crossorigin />
+    <link
+      rel="preload"
+      href="./fonts/Poppins-Bold-basic.woff2"
+      as="font"
+      crossorigin />
     <link rel="stylesheet" href="./index.css" />
     <script type="module" src="./index.js"></script>
   </head>

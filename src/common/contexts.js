@@ -1,9 +1,10 @@
 import {createContext, useContext, useEffect, useEffectEvent} from 'react';
+import {Pressable} from 'react-native';
 
 export const MotionContext = createContext(false);
 export const BackButtonContext = createContext(null);
-/** True where a press must work while other fingers are down. */
-export const MultiTouchContext = createContext(false);
+/** The component that PressArea renders. The board provides MultiTouchPressable. */
+export const PressableContext = createContext(Pressable);
 
 export const useIsMotionEnabled = () => useContext(MotionContext);
 

@@ -7,8 +7,6 @@ import {
 } from 'react-native-gesture-handler';
 import {scheduleOnRN} from 'react-native-worklets';
 
-export const LONG_PRESS_MS = 450;
-
 const forwardTouches = (listener, type, event) => {
   'worklet';
   // On the web, Enter and Space also arrive as touches. Key handlers deal with them.

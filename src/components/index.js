@@ -1,8 +1,8 @@
 import {deferComponent} from 'common/deferComponent';
 
 export {default as Home} from './Home/Home';
-export {default as Play} from './Play/Play';
 
+export const Play = deferComponent(() => import('./Play/Play'));
 export const NewGame = deferComponent(() => import('./NewGame/NewGame'));
 export const EditGame = deferComponent(() => import('./EditGame/EditGame'));
 export const Picker = deferComponent(() => import('./Picker/Picker'));

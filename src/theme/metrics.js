@@ -1,4 +1,5 @@
 export const TOUCH_TARGET = 44;
+export const LONG_PRESS_MS = 450;
 export const BUTTON_HEIGHT = 48;
 export const HEADER_HEIGHT = 50;
 export const SCREEN_PADDING = 16;

@@ -1,3 +1,6 @@
+export const MOTION_DURATION_MS = 260;
+export const BURST_DURATION_MS = 480;
+
 // Each motion lists the poses that an element passes through before it returns to rest.
 export const MOTIONS = {
   shake: [{x: -9}, {x: 8}, {x: -6}, {x: 4}],

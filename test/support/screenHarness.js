@@ -1,7 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {GestureStateManager} from 'react-native-gesture-handler';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {preloadDeferredComponents} from 'common/deferComponent';
+import {preloadDeferredModules} from 'common/deferComponent';
 import {createApp} from '../../src/app';
 import {createDeviceServices} from '../standIns/deviceServices';
 import GameSession from './GameSession';
@@ -19,7 +19,7 @@ export const advanceTime = async durationMs => {
 /** Renders the whole app on real SQLite. With `setup`, it resumes a new game made from it. */
 export const launchApp = async setup => {
   jest.spyOn(GestureStateManager, 'fail').mockReturnValue();
-  await preloadDeferredComponents();
+  await preloadDeferredModules();
   const disk = new TestDisk();
   if (setup) {
     const game = new GameSession(setup).getStoredGame();

@@ -1,10 +1,9 @@
-import {View} from 'react-native';
-import Mark from 'assets/svg/mark.svg';
+import {Image} from 'react-native';
+import logo from 'assets/logo.png';
 
+// A bitmap of the mark, so that the first screen does not need react-native-svg.
 const Logo = ({size}) => (
-  <View aria-hidden>
-    <Mark width={size} height={size} />
-  </View>
+  <Image aria-hidden source={logo} style={{width: size, height: size}} />
 );
 
 export default Logo;

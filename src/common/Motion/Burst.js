@@ -2,10 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {weakMapMemoize} from 'reselect';
 import layout from 'common/layout';
-import {PARTICLE_SHAPES} from 'theme/motions';
+import {BURST_DURATION_MS, PARTICLE_SHAPES} from 'theme/motions';
 import {createAnimationStyle} from './motionStyles';
 
-export const BURST_DURATION_MS = 480;
 const PARTICLE_COUNT = 7;
 const BASE_RADIUS = 100;
 

@@ -1,8 +1,6 @@
 import {css} from 'react-native-reanimated';
 import {weakMapMemoize} from 'reselect';
-import {MOTIONS} from 'theme/motions';
-
-export const MOTION_DURATION_MS = 260;
+import {MOTIONS, MOTION_DURATION_MS} from 'theme/motions';
 
 export const createPoseStyle = ({
   x = 0,

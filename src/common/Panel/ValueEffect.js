@@ -1,41 +1,51 @@
-import {useImperativeHandle, useEffect, useState} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
+import {View} from 'react-native';
 import {useIsMotionEnabled} from 'common/contexts';
-import Burst, {BURST_DURATION_MS} from 'common/Motion/Burst';
+import {deferComponent} from 'common/deferComponent';
+import layout from 'common/layout';
 import Motion from 'common/Motion/Motion';
-import {MOTION_DURATION_MS} from 'common/Motion/motionStyles';
+import {BURST_DURATION_MS, MOTION_DURATION_MS} from 'theme/motions';
 import {useTheme} from 'theme/ThemeContext';
+
+const Burst = deferComponent(() => import('common/Motion/Burst'));
 
 const CLAMP_EFFECT = {motion: 'shake'};
 
 /**
- * Wraps a number. ref.playEffect takes 'gain', 'loss' or 'clamp'. An effect
- * that is playing is not restarted, so fast taps add no animation work.
+ * Wraps a number. ref.playEffect takes 'gain', 'loss' or 'clamp'. In a run of
+ * fast taps the effect plays once, so that the number stays readable.
  */
 const ValueEffect = ({ref, color, radius, testID, children}) => {
   const {effects} = useTheme();
   const isMotionEnabled = useIsMotionEnabled();
   const [name, setName] = useState(null);
-  const effect = name === 'clamp' ? CLAMP_EFFECT : effects[name];
+  const resetTimeout = useRef(null);
+  const getEffect = effectName =>
+    effectName === 'clamp' ? CLAMP_EFFECT : effects[effectName];
+  const effect = getEffect(name);
 
-  useImperativeHandle(ref, () => ({
-    playEffect: nextName =>
-      isMotionEnabled && nextName !== name && setName(nextName),
-  }));
-
-  useEffect(() => {
-    const durationMs = effect?.burst ? BURST_DURATION_MS : MOTION_DURATION_MS;
-    const timeout = effect && setTimeout(() => setName(null), durationMs);
-    return () => clearTimeout(timeout);
-  }, [effect]);
+  const playEffect = nextName => {
+    if (isMotionEnabled) {
+      setName(nextName);
+      clearTimeout(resetTimeout.current);
+      resetTimeout.current = setTimeout(
+        () => setName(null),
+        getEffect(nextName).burst ? BURST_DURATION_MS : MOTION_DURATION_MS,
+      );
+    }
+  };
+  useImperativeHandle(ref, () => ({playEffect}));
 
   return (
     <>
       {effect?.burst && (
         <Burst key={name} colors={[color]} radius={radius} {...effect.burst} />
       )}
-      <Motion testID={testID} name={effect?.motion}>
-        {children}
-      </Motion>
+      <View testID={testID}>
+        <Motion name={effect?.motion} style={layout.inert}>
+          {children}
+        </Motion>
+      </View>
     </>
   );
 };

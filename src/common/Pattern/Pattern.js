@@ -1,32 +1,4 @@
-import {useId} from 'react';
-import {View} from 'react-native';
-import Svg, {Defs, Path, Pattern as SvgPattern, Rect} from 'react-native-svg';
-import layout from 'common/layout';
-import {PATTERNS} from 'theme/patterns';
+import {deferComponent} from 'common/deferComponent';
 
-/** Fills its parent with the tile named `pattern`. */
-const Pattern = ({pattern, color, opacity = 1}) => {
-  const id = useId();
-  const {size, path, strokeWidth} = PATTERNS[pattern];
-  const paint = strokeWidth
-    ? {fill: 'none', stroke: color, strokeWidth, strokeLinecap: 'round'}
-    : {fill: color};
-  return (
-    <View aria-hidden style={layout.overlay}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <SvgPattern
-            id={id}
-            width={size}
-            height={size}
-            patternUnits="userSpaceOnUse">
-            <Path d={path} opacity={opacity} {...paint} />
-          </SvgPattern>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${id})`} />
-      </Svg>
-    </View>
-  );
-};
-
-export default Pattern;
+// The default theme has no pattern, so it starts without react-native-svg.
+export default deferComponent(() => import('./SvgPattern'));

@@ -1,8 +1,7 @@
 import {useContext} from 'react';
 import {Pressable} from 'react-native';
-import {MultiTouchContext} from 'common/contexts';
-import {LONG_PRESS_MS} from 'common/useTouchGesture';
-import MultiTouchPressable from './MultiTouchPressable';
+import {PressableContext} from 'common/contexts';
+import {LONG_PRESS_MS} from 'theme/metrics';
 import styles from './styles';
 
 const PressArea = ({
@@ -17,15 +16,15 @@ const PressArea = ({
   style,
   ...viewProps
 }) => {
-  const isMultiTouch = useContext(MultiTouchContext);
-  const Surface = isMultiTouch ? MultiTouchPressable : Pressable;
+  const Surface = useContext(PressableContext);
 
   // Pressable handles Enter itself, but Space only on buttons.
   const handleKeyDown = event => {
     const {key, repeat} = event.nativeEvent;
-    const isUnhandledActivation = isMultiTouch
-      ? key === ' ' || key === 'Enter'
-      : key === ' ' && role !== 'button';
+    const isUnhandledActivation =
+      Surface === Pressable
+        ? key === ' ' && role !== 'button'
+        : key === ' ' || key === 'Enter';
     onKeyDown?.(event);
     if (isUnhandledActivation && !isDisabled && !repeat) {
       event.preventDefault();

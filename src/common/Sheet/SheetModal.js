@@ -6,7 +6,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {MultiTouchContext, useIsMotionEnabled} from 'common/contexts';
+import {useIsMotionEnabled} from 'common/contexts';
 import {convertInsetsToPadding} from 'common/Screen/Screen';
 import Toaster from 'common/Toaster/Toaster';
 import {SheetContext} from './SheetContext';
@@ -89,9 +89,7 @@ const SheetModal = ({isVisible, rotation, onClose, children}) => {
             size,
             convertInsetsToPadding(insets),
           ]}>
-          <SheetContext value={context}>
-            <MultiTouchContext value={false}>{children}</MultiTouchContext>
-          </SheetContext>
+          <SheetContext value={context}>{children}</SheetContext>
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
       {/* A toast shows above a modal only from inside it. */}

@@ -1,12 +1,13 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
-import {MultiTouchContext} from 'common/contexts';
+import {PressableContext} from 'common/contexts';
+import MultiTouchPressable from 'common/PressArea/MultiTouchPressable';
 import ScreenGround from 'common/Screen/ScreenGround';
 import useGameRoute from 'hooks/useGameRoute';
 import {setBoardVisible} from 'store/actions';
@@ -58,14 +59,14 @@ const Table = () => {
   return (
     <PlayContext value={context}>
       <ScreenGround role="main">
-        <MultiTouchContext value={true}>
+        <PressableContext value={MultiTouchPressable}>
           {/* The web entry finds this id to suppress the click that follows a touch. */}
-          <View id="gesture-surface" style={styles.surface}>
+          <GestureHandlerRootView id="gesture-surface" style={styles.surface}>
             <PlayHeader frame={regions.header} />
             <Board frame={regions.board} />
             <Toolbar {...regions.toolbar} />
-          </View>
-        </MultiTouchContext>
+          </GestureHandlerRootView>
+        </PressableContext>
         {regions.dock && (
           <Dock
             Content={dock.Content}

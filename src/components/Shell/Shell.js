@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {useSelector, useStore} from 'react-redux';
-import {deferComponent, preloadDeferredComponents} from 'common/deferComponent';
+import {deferComponent} from 'common/deferComponent';
 import ErrorBoundary from 'common/ErrorBoundary/ErrorBoundary';
 import useServices from 'hooks/useServices';
 import {selectGame, selectNotice, selectStorageStatus} from 'store/selectors';
@@ -10,8 +10,6 @@ import {useTheme} from 'theme/ThemeContext';
 import CrashScreen from './components/CrashScreen';
 import OtherTabScreen from './components/OtherTabScreen';
 import {listInitialRoutes} from './initialRoutes';
-
-const PRELOAD_DELAY_MS = 150;
 
 const NoticeToaster = deferComponent(
   () => import('./components/NoticeToaster'),
@@ -32,13 +30,6 @@ const Shell = ({Navigator}) => {
       page?.setAppearance({language, groundColor: colors.ground, isDark});
     }
   }, [colors, isDark, isLoading, language, page]);
-
-  useEffect(() => {
-    const timeout = isLoading
-      ? undefined
-      : setTimeout(preloadDeferredComponents, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [isLoading]);
 
   if (isLoading) {
     return null;

@@ -32,8 +32,8 @@ import {
 } from 'store/selectors';
 import {runSerially} from './storageMutex';
 
-// Long enough for the frame that shows a tap to be painted before the write starts.
-const SAVE_DELAY_MS = 30;
+// Long enough for a tap to be painted first, and for the fastest taps to share a write.
+const SAVE_DELAY_MS = 70;
 const RUNNING_TIME_SAVE_INTERVAL_MS = 500;
 const RETRY_INTERVAL_MS = 1000;
 

@@ -1,5 +1,6 @@
 import {useRef} from 'react';
-import useTouchGesture, {LONG_PRESS_MS} from 'common/useTouchGesture';
+import useTouchGesture from 'common/useTouchGesture';
+import {LONG_PRESS_MS} from 'theme/metrics';
 import {INITIAL_TOUCH_STATE, reduceTouch} from './touchMachine';
 
 // The stock recognisers cannot do this: a two-finger double-tap also fires taps, and Pan drops its first step.
