@@ -22,6 +22,16 @@ const CONTENT_SECURITY_POLICY = [
   "form-action 'none'",
 ].join('; ');
 
+const CHUNK_GROUPS = [
+  // Separate files compile in parallel.
+  {name: 'react', test: /node_modules\/react(-dom)?\//},
+  // These two throw and catch an error as they load, which costs time in proportion to their file's size.
+  {name: 'styleSheet', test: /react-native-web\/dist\/exports\/StyleSheet\//},
+  {name: 'iconSet', test: /@react-native-vector-icons\//},
+  {name: 'app', tags: ['$initial']},
+  {name: 'board', test: /components\/Play\/Play\.js$/},
+];
+
 const compileJsxInJsFiles = () => ({
   name: 'jsx-in-js-files',
   enforce: 'pre',
@@ -117,6 +127,7 @@ export default defineConfig(({command}) => {
       emptyOutDir: true,
       assetsInlineLimit: 0,
       chunkSizeWarningLimit: 1000,
+      rolldownOptions: {output: {codeSplitting: {groups: CHUNK_GROUPS}}},
     },
     plugins: [
       compileJsxInJsFiles(),

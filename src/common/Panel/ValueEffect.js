@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef, useState} from 'react';
+import {startTransition, useImperativeHandle, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useIsMotionEnabled} from 'common/contexts';
 import {deferComponent} from 'common/deferComponent';
@@ -26,7 +26,10 @@ const ValueEffect = ({ref, color, radius, testID, children}) => {
 
   const playEffect = nextName => {
     if (isMotionEnabled) {
-      setName(nextName);
+      // A transition, so that the new number is painted before the effect is set up.
+      if (nextName !== name) {
+        startTransition(() => setName(nextName));
+      }
       clearTimeout(resetTimeout.current);
       resetTimeout.current = setTimeout(
         () => setName(null),

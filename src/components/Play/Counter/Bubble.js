@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import Motion from 'common/Motion/Motion';
 import useGame from 'hooks/useGame';
 import {formatDelta} from 'localization/formatting';
@@ -28,7 +29,9 @@ const Bubble = ({counterKey, size}) => {
   const isOpen = useGame(
     game => selectPendingDelta(game, seat, counterKey) !== 0,
   );
-  if (!isOpen) {
+  // Deferred, so that mounting the bubble does not hold back the new number.
+  const isMounted = useDeferredValue(isOpen);
+  if (!isOpen || !isMounted) {
     return null;
   }
   const digitsTop =
