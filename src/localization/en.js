@@ -549,7 +549,7 @@ export default {
       empty: 'This file is empty.',
       notBackup:
         'This file is not a Pipkeep backup, which is a JSON file in UTF-8.',
-      truncated: 'This backup is damaged or incomplete.',
+      malformed: 'This backup is damaged or incomplete.',
       damaged: 'Game {{number}} in this backup is damaged.',
       newer: 'This backup comes from a newer Pipkeep. Update the app first.',
       tooLarge: 'This file is over the {{max}} MB limit.',

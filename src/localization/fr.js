@@ -557,7 +557,7 @@ export default {
       empty: 'Ce fichier est vide.',
       notBackup:
         'Ce fichier n’est pas une sauvegarde Pipkeep, qui est un fichier JSON en UTF-8.',
-      truncated: 'Cette sauvegarde est endommagée ou incomplète.',
+      malformed: 'Cette sauvegarde est endommagée ou incomplète.',
       damaged: 'La partie n° {{number}} de cette sauvegarde est endommagée.',
       newer:
         'Cette sauvegarde vient d’un Pipkeep plus récent. Mettez d’abord l’application à jour.',

@@ -44,10 +44,25 @@ const parseJson = text => {
       .slice(0, FORMAT_PROBE_LENGTH)
       .includes(BACKUP_FORMAT);
     throw new DataError(
-      hasHeader ? 'truncated' : 'notBackup',
+      hasHeader ? 'malformed' : 'notBackup',
       `Backup is not valid JSON: ${error.message}`,
     );
   }
+};
+
+const countEntries = records =>
+  Object.values(records).flatMap(record => Object.keys(record ?? {})).length;
+
+// Unlike stored preferences, a backup's are not repaired, because Restore is all or nothing.
+const parsePreferences = records => {
+  const preferences = sanitizePreferences(records);
+  if (countEntries(preferences) !== countEntries(records)) {
+    throw new DataError(
+      'malformed',
+      'Backup has an invalid entry in preferences',
+    );
+  }
+  return omitSession(preferences);
 };
 
 /** Checks the envelope. Each of the returned `games` still needs parseBackupGame. */
@@ -61,13 +76,13 @@ export const parseBackup = text => {
   }
   if (data.version !== BACKUP_VERSION || !Array.isArray(data.games)) {
     throw new DataError(
-      'truncated',
+      'malformed',
       'Backup lacks a valid version or games field',
     );
   }
   return {
     games: data.games,
-    preferences: omitSession(sanitizePreferences(data.preferences)),
+    preferences: parsePreferences(data.preferences ?? {}),
   };
 };
 

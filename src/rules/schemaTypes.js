@@ -6,7 +6,7 @@ import {
   VALUE_MIN,
 } from './limits';
 
-const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const ISO_TIMESTAMP = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d:\d\d)$/;
 
 export const createIntegerSchema = (min, max = Number.MAX_SAFE_INTEGER) =>
   v.custom(value => Number.isInteger(value) && value >= min && value <= max);
@@ -21,9 +21,10 @@ export const nameSchema = v.pipe(
   v.string(),
   v.check(name => name !== '' && [...name].length <= NAME_MAX_LENGTH),
 );
-export const timestampSchema = v.custom(
-  value =>
-    typeof value === 'string' &&
-    ISO_TIMESTAMP.test(value) &&
-    !Number.isNaN(Date.parse(value)),
+// Normalised to UTC with milliseconds, because timestamps are compared as strings.
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.regex(ISO_TIMESTAMP),
+  v.transform(text => new Date(text.replace(' ', 'T')).toJSON()),
+  v.string(),
 );

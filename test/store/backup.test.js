@@ -52,6 +52,14 @@ const readFixtureGames = target =>
 test.each([
   ['as exported', VERSION_1_TEXT],
   [
+    'with its games’ timestamps respelled',
+    JSON.stringify(version1Backup, (key, value) =>
+      key === 'at' || key === 'updatedAt'
+        ? value.replace('Z', '+00:00')
+        : value,
+    ),
+  ],
+  [
     'saved again with a byte-order mark, tabs and CRLF',
     `\uFEFF${JSON.stringify(version1Backup, null, '\t').replaceAll('\n', '\r\n')}\r\n`,
   ],
@@ -172,7 +180,12 @@ describe('a refused file', () => {
     ['notBackup', 'is not JSON', 'Round,Ana,Ben'],
     ['notBackup', 'is other JSON', '{"games":[]}'],
     ['notBackup', 'is null', 'null'],
-    ['truncated', 'is cut short', VERSION_1_TEXT.slice(0, 5000)],
+    [
+      'malformed',
+      'has a damaged setting',
+      VERSION_1_TEXT.replace('"haptics":false', '"haptics":7'),
+    ],
+    ['malformed', 'is cut short', VERSION_1_TEXT.slice(0, 5000)],
     [
       'newer',
       'has a later version',

@@ -16,6 +16,7 @@ const getNumberStyle = weakMapMemoize(
       ...getTrimMargins(numberFont, fontSize),
       ...(panel.hasGlow && {
         textShadowColor: addAlpha(color, 0.7),
+        textShadowOffset: {width: 0, height: 0},
         textShadowRadius: fontSize / 7,
       }),
     },

@@ -75,6 +75,7 @@ const SheetModal = ({isVisible, rotation, onClose, children}) => {
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
+        enabled={rotation === 0}
         style={[
           styles.stage,
           isSide && styles.sideStage,

@@ -133,7 +133,9 @@ export const createGameRepository = ({database, keyValueStore}) => {
         .filter(({game}) => hasDrafts(game))
         .map(({game, draftsKey}) => [draftsKey, JSON.stringify(game.drafts)]);
       try {
-        await keyValueStore.setMany(Object.fromEntries(draftEntries));
+        if (draftEntries.length > 0) {
+          await keyValueStore.setMany(Object.fromEntries(draftEntries));
+        }
         const insertions = incoming.map(snapshot =>
           diffSnapshots(undefined, snapshot),
         );

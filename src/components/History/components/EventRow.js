@@ -7,9 +7,8 @@ import layout from 'common/layout';
 import PressArea from 'common/PressArea/PressArea';
 import ValueChange from 'common/ValueChange/ValueChange';
 import useCounters from 'hooks/useCounters';
-import useGame from 'hooks/useGame';
+import usePlayerIdentity from 'hooks/usePlayerIdentity';
 import {formatTimeOfDay} from 'localization/formatting';
-import {getPlayerName} from 'localization/gameText';
 import {describeEvent} from '../eventText';
 import useStyles from '../styles';
 
@@ -25,8 +24,7 @@ const EventRow = ({event, isSelected, onPress}) => {
   const {t, i18n} = useTranslation();
   const styles = useStyles();
   const {seat} = event;
-  const name = useGame(game => game.players[seat].name);
-  const color = useGame(game => game.players[seat].color);
+  const {name, color} = usePlayerIdentity(seat);
   const {kindText, oldText, newText, deltaText} = describeEvent(
     t,
     event,
@@ -38,7 +36,7 @@ const EventRow = ({event, isSelected, onPress}) => {
       <View style={styles.eventLine}>
         <ColorDot color={color} />
         <AppText variant="strong" numberOfLines={1} style={styles.eventName}>
-          {getPlayerName(t, {seat, name})}
+          {name}
         </AppText>
         <ValueChange oldText={oldText} newText={newText} />
         <AppText

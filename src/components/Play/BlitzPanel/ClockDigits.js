@@ -23,8 +23,13 @@ const getTickDelayMs = remainingMs => {
 };
 
 // Fixed cells keep the time still, because the fonts have no tabular digits.
+// A separator's cell is narrowed by margins, because phones clip text to its cell.
 const DigitCell = memo(({character, width, fontSize, color}) => (
-  <View style={[useStyles().cell, {width}]}>
+  <View
+    style={[
+      useStyles().cell,
+      {width, marginHorizontal: (width * (getWidthRatio(character) - 1)) / 2},
+    ]}>
     <NumberText fontSize={fontSize} color={color}>
       {character}
     </NumberText>
@@ -67,7 +72,7 @@ const ClockDigits = ({width, height}) => {
         <DigitCell
           key={index}
           character={character}
-          width={(size.width / length) * getWidthRatio(character)}
+          width={size.width / length}
           fontSize={size.fontSize}
           color={isLow ? colors.background : colors.numberInk}
         />

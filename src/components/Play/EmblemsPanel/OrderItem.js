@@ -7,7 +7,7 @@ import AppText from 'common/AppText/AppText';
 import {getMarkColor} from 'common/ColorDot/ColorDot';
 import Icon from 'common/Icon/Icon';
 import useGame from 'hooks/useGame';
-import {getPlayerName} from 'localization/gameText';
+import usePlayerIdentity from 'hooks/usePlayerIdentity';
 import {pickInk} from 'theme/colorMath';
 import {useTheme} from 'theme/ThemeContext';
 import CoatOfArms from './CoatOfArms';
@@ -37,14 +37,8 @@ const OrderItem = ({
   const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const name = getPlayerName(t, {
-    seat,
-    name: useGame(game => game.players[seat].name),
-  });
-  const color = getMarkColor(
-    theme,
-    useGame(game => game.players[seat].color),
-  );
+  const {name, color: playerColor} = usePlayerIdentity(seat);
+  const color = getMarkColor(theme, playerColor);
   const isActive = useGame(game => game.activePlayerIndex === seat);
   const hasName =
     frame.width >= NAME_MIN_WIDTH && frame.height >= NAME_MIN_HEIGHT;
@@ -64,7 +58,9 @@ const OrderItem = ({
   });
 
   return (
-    <View style={[styles.item, frame, isDragged && styles.draggedItem]}>
+    <View
+      collapsable={false}
+      style={[styles.item, frame, isDragged && styles.draggedItem]}>
       <GestureDetector gesture={gesture}>
         <Adjustable
           testID={`order-${seat}`}

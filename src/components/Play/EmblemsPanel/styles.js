@@ -15,7 +15,8 @@ export default createThemedStyles(({colors, radius}) => ({
     backgroundColor: colors.card,
   },
   item: {position: 'absolute', borderRadius: radius.control},
-  draggedItem: {zIndex: 1, backgroundColor: colors.well},
+  // No zIndex: on phones, restacking a view cancels its gesture.
+  draggedItem: {backgroundColor: colors.well},
   itemContent: {
     flex: 1,
     paddingBottom: 4,

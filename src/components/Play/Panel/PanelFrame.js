@@ -1,9 +1,8 @@
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import PanelSurface from 'common/Panel/PanelSurface';
 import useGame from 'hooks/useGame';
-import {getPlayerName} from 'localization/gameText';
+import usePlayerIdentity from 'hooks/usePlayerIdentity';
 import {isOut} from 'rules/standings';
 import {getPanelColors} from 'theme/panelColors';
 import {useTheme} from 'theme/ThemeContext';
@@ -28,14 +27,10 @@ const PanelFrame = ({
   Surface = PanelSurface,
   children,
 }) => {
-  const {t} = useTranslation();
   const theme = useTheme();
   const styles = useStyles();
-  const name = getPlayerName(t, {
-    seat,
-    name: useGame(game => game.players[seat].name),
-  });
-  const playerColor = useGame(game => game.players[seat].color);
+
+  const {name, color: playerColor} = usePlayerIdentity(seat);
   const isPlayerOut = useGame(game => isOut(game, game.players[seat]));
   const colors = getPanelColors(
     theme,
