@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
   services: ['rules'],
   store: ['rules', 'localization'],
   common: ['theme', 'localization', 'assets'],
-  hooks: ['rules', 'store', 'navigation/routes.js'],
+  hooks: ['localization', 'rules', 'store', 'navigation/routes.js'],
   components: [
     'assets',
     'common',

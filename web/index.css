@@ -28,6 +28,10 @@ body {
   clip-path: inset(50%);
 }
 
+:where(:focus:not(input)) {
+  outline: none;
+}
+
 /* Two tones, so that the ring shows on any panel and in any theme. */
 :where([data-input='keyboard'] :focus) {
   outline: 3px solid #fff;

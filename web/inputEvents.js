@@ -1,3 +1,5 @@
+import {DOUBLE_TAP_MS} from 'theme/metrics';
+
 // The board needs only pointerdown, pointermove, pointerup and pointercancel. React and Gesture
 // Handler would spend about a millisecond of a slow phone's time on each of these others.
 const UNUSED_BOARD_EVENTS = [
@@ -13,11 +15,36 @@ const UNUSED_BOARD_EVENTS = [
 // After a touch the browser sends a click, which would land on the sheet that the touch opened.
 const PREVENTED_BOARD_EVENTS = ['touchend', 'contextmenu'];
 
+const DOUBLE_TAP_RADIUS_PX = 16;
+
+const isOnBoard = event => Boolean(event.target.closest?.('#gesture-surface'));
+
+// A browser has no screen transition, so a double tap on Start or on a game would also land on the board.
+const ignoreCarriedOverTaps = () => {
+  let lastLift = null;
+  const recordLift = event => {
+    lastLift = isOnBoard(event) ? null : event;
+  };
+  const filterTouch = event => {
+    if (
+      lastLift &&
+      isOnBoard(event) &&
+      event.timeStamp - lastLift.timeStamp < DOUBLE_TAP_MS &&
+      Math.hypot(event.x - lastLift.x, event.y - lastLift.y) <
+        DOUBLE_TAP_RADIUS_PX
+    ) {
+      event.stopPropagation();
+    }
+  };
+  window.addEventListener('pointerup', recordLift, true);
+  window.addEventListener('pointerdown', filterTouch, true);
+};
+
 const interceptBoardEvent = (eventName, isPrevented) =>
   window.addEventListener(
     eventName,
     event => {
-      if (event.target.closest?.('#gesture-surface')) {
+      if (isOnBoard(event)) {
         event.stopPropagation();
         if (isPrevented && event.cancelable) {
           event.preventDefault();
@@ -46,6 +73,7 @@ export const installInputListeners = () => {
   PREVENTED_BOARD_EVENTS.forEach(eventName =>
     interceptBoardEvent(eventName, true),
   );
+  ignoreCarriedOverTaps();
   trackInputKind('keydown', 'keyboard');
   trackInputKind('pointerdown', 'pointer');
 };

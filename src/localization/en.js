@@ -85,7 +85,7 @@ export default {
   setup: {
     title: 'New game',
     mode: 'Game mode',
-    playerRange: '{{min}}–{{max}} players.',
+    playerRange: 'For {{min}} to {{max}} players.',
     options: 'Options',
     moreOptions: 'More options',
     presets: 'Presets',
@@ -331,6 +331,7 @@ export default {
     keepPlaying: 'Keep playing',
     anotherRound: 'Another round',
     tieMessage: 'First place is tied. Leave it, or name the winner.',
+    countDrafts: 'Count the points typed for this round',
     keepTie: 'Leave it tied',
     reasons: {
       target: 'target of {{target}} reached',

@@ -246,7 +246,7 @@ export default {
     blank: 'à saisir',
     clear: 'Vider',
     deals: 'distribue',
-    sum: 'Total manche {{value}}',
+    sum: 'Somme {{value}}',
   },
   duel: {quickChanges: 'Raccourcis'},
   flip: {
@@ -338,6 +338,7 @@ export default {
     keepPlaying: 'Continuer',
     anotherRound: 'Une autre manche',
     tieMessage: 'Il y a égalité en tête. Gardez-la, ou désignez le vainqueur.',
+    countDrafts: 'Compter les points saisis pour cette manche',
     keepTie: 'Garder l’égalité',
     reasons: {
       target: 'objectif de {{target}} atteint',

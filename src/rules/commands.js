@@ -16,7 +16,7 @@ import {
   applyDeadlines,
   hideTimer,
   pauseTime,
-  resetTimer,
+  restartTimer,
   toggleTime,
 } from './time';
 import {advanceTurn, moveInTurnOrder, setFirstPlayer} from './turns';
@@ -68,7 +68,9 @@ export const applyCommand = (game, name, payload, time) => {
     return before;
   }
   const timed =
-    after.currentTurn === before.currentTurn ? after : resetTimer(after, time);
+    after.currentTurn === before.currentTurn
+      ? after
+      : restartTimer(after, time);
   return markUpdated(pruneDismissal(timed), time.at);
 };
 

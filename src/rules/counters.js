@@ -3,7 +3,7 @@ import {updateTransient} from './game';
 import {clampValue} from './limits';
 import {getCounter} from './modes';
 
-export const MERGE_WINDOW_MS = 1500;
+const MERGE_WINDOW_MS = 1500;
 
 export const getCounterId = (seat, key) => `${seat}:${key}`;
 
@@ -127,7 +127,7 @@ const computeRequestedValue = (game, {seat, key, kind, amount}) => {
   }
 };
 
-export const previewChange = (game, request) =>
+const previewChange = (game, request) =>
   createChange(game, request, computeRequestedValue(game, request));
 
 /** Applies `requests` ({seat, key, kind, amount}, one per counter) as one action. */

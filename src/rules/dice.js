@@ -5,7 +5,7 @@ export const COIN_HEADS = 1;
 export const SIDES_RANGE = {min: 2, max: 100};
 export const PRESET_SIDES = [COIN_SIDES, 4, 6, 8, 10, 12, 20, 100];
 export const DICE_COUNT_MAX = 10;
-export const ROLL_HISTORY_LENGTH = 20;
+const ROLL_HISTORY_LENGTH = 20;
 export const PLAYER_DIE_SIDES = 6;
 
 const BYTE_VALUE_COUNT = 256;

@@ -1,14 +1,21 @@
+import {countAppliedEvents} from './eventLog';
+import {confirmRound, hasPendingDrafts} from './rounds';
 import {getStartScore} from './scoreSheet';
 import {getScore, getStandings, isOut} from './standings';
 import {pauseTime} from './time';
 
-// A target below the starting score is a countdown.
-const hasReachedTarget = (game, player) => {
-  const score = getScore(game, player);
-  return game.targetScore < getStartScore(game, player.seat)
-    ? score <= game.targetScore
-    : score >= game.targetScore;
-};
+export const isCountdown = game =>
+  game.targetScore !== null && game.targetScore < getStartScore(game, 0);
+
+const hasReachedTarget = (game, player) =>
+  isCountdown(game)
+    ? getScore(game, player) <= game.targetScore
+    : getScore(game, player) >= game.targetScore;
+
+// Drafts left over from an undone round do not make the round that was just confirmed incomplete.
+const isRoundIncomplete = game =>
+  hasPendingDrafts(game) &&
+  game.events[countAppliedEvents(game.events) - 1]?.kind !== 'turn';
 
 /** Lists the end conditions that hold, as "reason" or "reason:seat". */
 const listEndConditions = game => {
@@ -32,6 +39,9 @@ const listEndConditions = game => {
 
 /** Why "Winner?" is due: 'allOut', 'lastPlayer', 'target', 'roundLimit' or null. */
 export const getEndReason = game => {
+  if (isRoundIncomplete(game)) {
+    return null;
+  }
   const dismissed = game.dismissedEnding?.conditions ?? [];
   const condition = listEndConditions(game).find(
     candidate => !dismissed.includes(candidate),
@@ -58,14 +68,21 @@ export const pruneDismissal = game => {
   if (kept.length === 0) {
     return {...game, dismissedEnding: null};
   }
-  return kept.length === conditions.length
+  return kept.length === conditions.length && round === game.currentRound
     ? game
-    : {...game, dismissedEnding: {round, conditions: kept}};
+    : {...game, dismissedEnding: {round: game.currentRound, conditions: kept}};
 };
 
-/** `winnerSeat` settles a tie for first: the other tied players take rank 2. */
-export const finishGame = (game, {winnerSeat = null}, time) => {
-  const paused = pauseTime(game, time);
+/** `winnerSeat` settles a tie for first: the others take rank 2. `countsDrafts` confirms the open round. */
+export const finishGame = (
+  game,
+  {winnerSeat = null, countsDrafts = false},
+  time,
+) => {
+  const paused = pauseTime(
+    countsDrafts ? confirmRound(game, {}, time) : game,
+    time,
+  );
   const standings = getStandings(paused);
   const isTieSettled = standings[winnerSeat]?.rank === 1;
   const players = paused.players.map(player => {

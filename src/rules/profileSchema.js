@@ -27,7 +27,7 @@ const sidekicksSchema = v.pipe(
 );
 
 /** By catalog. A profile is the copy of a character or deck that a game keeps. */
-export const PROFILE_SCHEMAS = {
+const PROFILE_SCHEMAS = {
   characters: v.object({
     ...commonEntries,
     isBoss: v.boolean(),

@@ -11,6 +11,9 @@ const getScoreKey = game => getMode(game.mode).scoreKeys[0];
 export const getDraft = (game, seat) =>
   game.drafts[game.currentTurn]?.[seat] ?? null;
 
+export const hasPendingDrafts = game =>
+  game.players.some(({seat}) => getDraft(game, seat) !== null);
+
 export const sumDrafts = game =>
   game.players.reduce(
     (sum, {seat}) => sum + (getDraft(game, seat)?.value ?? 0),

@@ -47,8 +47,11 @@ export const hideTimer = game =>
     ? game
     : updateTransient({...game, timerMs: null}, {runningSince: null});
 
-export const resetTimer = (game, time) =>
-  game.timerMs === null ? game : {...settleTime(game, time), timerMs: 0};
+// A change of turn means that play has resumed, so a paused timer starts too.
+export const restartTimer = (game, time) =>
+  game.timerMs === null || game.finishedAt !== null
+    ? game
+    : updateTransient({...game, timerMs: 0}, {runningSince: time.monotonicMs});
 
 /** The next monotonic timestamp at which applyDeadlines changes the game, or null. */
 export const getNextDeadline = game => {

@@ -53,13 +53,14 @@ export const advanceTurn = (game, _payload, time) => {
   return {...result, players: result.players.map(releaseDice)};
 };
 
-/** During turn 1 the first seat of `turnOrder` also becomes the active one. */
+/** The turn goes to the first seat of `turnOrder` that has not played this round, so nobody is skipped. */
 const setTurnOrder = (game, turnOrder, movedSeat, time) => {
   const oldOrder = getTurnOrder(game);
   if (turnOrder.every((seat, index) => seat === oldOrder[index])) {
     return game;
   }
   const seat = game.activePlayerIndex;
+  const waitingSeats = oldOrder.slice(oldOrder.indexOf(seat));
   const change = {
     kind: 'order',
     key: 'order',
@@ -68,7 +69,10 @@ const setTurnOrder = (game, turnOrder, movedSeat, time) => {
     newValue: turnOrder.indexOf(movedSeat) + 1,
     detail: {
       before: {seat, turnOrder: game.turnOrder},
-      after: {seat: game.currentTurn === 1 ? turnOrder[0] : seat, turnOrder},
+      after: {
+        seat: turnOrder.find(candidate => waitingSeats.includes(candidate)),
+        turnOrder,
+      },
     },
   };
   return appendAction(game, [change], time.at);

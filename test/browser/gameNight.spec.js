@@ -173,3 +173,13 @@ test('a wrong file gets a message that names the cause', async ({app}) => {
     'not a Pipkeep backup',
   );
 });
+
+test('Finish counts a round that was typed but not confirmed', async ({
+  app,
+}) => {
+  await app.startGame({mode: 'flip'});
+  await playRound(app, 30, 20);
+  await app.enterValue('round-1', '60');
+  await app.finishGame();
+  await expect(app.locate('result')).toContainText('Player 2 wins80 points');
+});

@@ -146,3 +146,17 @@ test('a dice sum can be added to a counter', async ({app}) => {
   await app.tap('dice-add', 'dice-add-1-score');
   await expectScores(app, [0, sum]);
 });
+
+test('without the long-press menu, a slow tap counts', async ({app}) => {
+  await app.startGame();
+  await app.pressAndHold(await getUpperPoint(app, 0));
+  await expectScores(app, [1, 0]);
+});
+
+test('a long sum on the app’s keys folds into its subtotal', async ({app}) => {
+  await app.startGame();
+  await app.tap('value-0-score');
+  await app.fillField('entry-input', '20+50+7+120');
+  await app.tap('key-plus', 'key-3');
+  await expect(app.locate('entry-input')).toHaveValue('197+3');
+});

@@ -81,3 +81,36 @@ test('unusual names show as typed everywhere', async ({app}) => {
     await expectNames(app.page.getByRole('main'));
   }
 });
+
+test('a double tap on a game opens it and adds no point', async ({app}) => {
+  await app.startGame();
+  await app.tap('back');
+  const touchPoints = [await app.getPoint('game-row')];
+  const timestamp = Date.now() / 1000;
+  const sendTap = async () => {
+    await app.cdp.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints,
+      timestamp,
+    });
+    await app.cdp.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  };
+  await sendTap();
+  await app.locate('player-0').waitFor();
+  await sendTap();
+  await expectScores(app, [0, 0]);
+});
+
+test('Undo to here scrolls into view', async ({app}) => {
+  await app.startGame({playerCount: 12});
+  for (let seat = 0; seat < 12; seat++) {
+    await app.tapCounter(seat, 1);
+  }
+  await app.tap('history');
+  await app.locate('history-event').nth(7).tap();
+  await expect(app.locate('undo-to-here')).toBeInViewport({ratio: 1});
+});

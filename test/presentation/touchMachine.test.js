@@ -13,7 +13,6 @@ const listIntents = events => {
       timestamp,
       x,
       y,
-      hasMenu: true,
     });
     state = result.state;
     return result.intent ?? [];

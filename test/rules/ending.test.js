@@ -93,7 +93,34 @@ describe('the end reason', () => {
   });
 });
 
+describe('with a round in progress', () => {
+  const createSession = () =>
+    new GameSession({mode: 'flip'})
+      .playRound(195, 190)
+      .runCommand('setDraft', {seat: 1, value: 40});
+
+  test('the target waits for the whole round', () => {
+    expect(getEndReason(createSession().tapCounter(0, 5).game)).toBeNull();
+  });
+
+  test('Finish can count the drafts', () => {
+    expect(
+      listRanks(createSession().runCommand('finishGame', {countsDrafts: true})),
+    ).toEqual([2, 1]);
+  });
+});
+
 describe('a dismissed prompt', () => {
+  test('returns when the round is undone and played again', () => {
+    const session = new GameSession({mode: 'flip'})
+      .playRound(200, 200)
+      .playRound(10, 20)
+      .runCommand('dismissEnding')
+      .runCommand('undoLastAction');
+    expect(getEndReason(session.game)).toBeNull();
+    expect(getEndReason(session.playRound(30, 20).game)).toBe('target');
+  });
+
   const createDismissedSession = () =>
     new GameSession({mode: 'rift'}).setScores(8).runCommand('dismissEnding');
 

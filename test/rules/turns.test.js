@@ -49,6 +49,14 @@ describe('Next turn', () => {
     ).toEqual([1, 2]);
   });
 
+  test('restarts a paused turn timer', () => {
+    const session = new GameSession({timer: true})
+      .runCommand('toggleTime')
+      .runCommand('advanceTurn')
+      .advanceTime(3000);
+    expect(session.getStoredGame().timerMs).toBe(3000);
+  });
+
   test('resets the turn timer', () => {
     const session = new GameSession({timer: true})
       .advanceTime(42000)
@@ -77,15 +85,16 @@ describe('turn order', () => {
     expect(listNextSeats(session, 4)).toEqual([3, 1, 2, 0]);
   });
 
-  test('after turn 1 a reorder keeps the active player', () => {
+  test('moving the active player last skips nobody', () => {
     const session = new GameSession({
       mode: 'emblems',
       playerCount: 3,
     }).runCommand('advanceTurn');
     expect(
-      session.runCommand('moveInTurnOrder', {seat: 2, toIndex: 0}).game
+      session.runCommand('moveInTurnOrder', {seat: 1, toIndex: 2}).game
         .activePlayerIndex,
-    ).toBe(1);
+    ).toBe(2);
+    expect(listNextSeats(session, 2)).toEqual([1, 0]);
   });
 
   test('a reorder can be undone', () => {

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DOUBLE_TAP_MS} from 'theme/metrics';
 import {
   advanceTime,
   findById,
@@ -15,6 +16,7 @@ test('a game goes from an empty Home to the standings', async () => {
   await launchApp();
   await pressButton('new-game');
   fireEvent.changeText(screen.getByTestId('player-name-1'), 'Ben');
+  await advanceTime(DOUBLE_TAP_MS);
   await pressButton('start-game');
   await tapGesture('counter-1-score');
   await performAccessibilityAction('counter-1-score', 'activate');
@@ -75,4 +77,13 @@ test('a screen that throws offers a way back Home, with the game intact', async 
   await pressButton('crash-action');
   expect(screen.getByTestId('game-row')).toHaveTextContent(/Player 11/);
   consoleError.mockRestore();
+});
+
+test('a tip link that cannot open shows a toast', async () => {
+  const {links} = await launchApp();
+  links.openUrl.mockRejectedValue(new Error('No browser'));
+  await pressButton('new-game');
+  await pressButton('open-settings');
+  await pressButton('support');
+  expect(screen.getByText("Couldn't open link")).toBeOnTheScreen();
 });

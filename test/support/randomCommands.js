@@ -83,7 +83,7 @@ export const pickRandomCommand = (game, pickItem) => {
     ['setFirstPlayer', {seat}],
     pickItem([
       ['editGame', {setup: buildEditedSetup(game, pickItem)}],
-      ['finishGame', {winnerSeat: seat}],
+      ['finishGame', {winnerSeat: seat, countsDrafts: isScoredByRounds(game)}],
       ['dismissEnding', {}],
       ['toggleReversed', {}],
       ['setSeating', {roundTable: true}],

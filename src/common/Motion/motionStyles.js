@@ -2,7 +2,7 @@ import {css} from 'react-native-reanimated';
 import {weakMapMemoize} from 'reselect';
 import {MOTIONS, MOTION_DURATION_MS} from 'theme/motions';
 
-export const createPoseStyle = ({
+const createPoseStyle = ({
   x = 0,
   y = 0,
   rotate = 0,

@@ -3,6 +3,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import TapGuard from 'common/Button/TapGuard';
 import layout from 'common/layout';
 import {CONTENT_MAX_WIDTH, SCREEN_PADDING} from 'theme/metrics';
 import ScreenGround from './ScreenGround';
@@ -38,6 +39,7 @@ export const ScreenScroll = props => {
 const Screen = ({title, onBack, actions, footer, children}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const Footer = onBack ? TapGuard : View;
   return (
     <ScreenGround role="main" style={convertInsetsToPadding(insets)}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
@@ -45,7 +47,7 @@ const Screen = ({title, onBack, actions, footer, children}) => {
           {actions}
         </ScreenHeader>
         <View style={layout.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <Footer style={styles.footer}>{footer}</Footer>}
       </KeyboardAvoidingView>
     </ScreenGround>
   );

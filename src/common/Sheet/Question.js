@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import AppText from 'common/AppText/AppText';
 import Button from 'common/Button/Button';
+import TapGuard from 'common/Button/TapGuard';
 import layout from 'common/layout';
 import SheetContent from './SheetContent';
 import {useSheet} from './SheetContext';
@@ -17,7 +17,7 @@ const Question = ({
   const {t} = useTranslation();
   const {closeSheet} = useSheet();
   const footer = (
-    <View style={layout.wrappingRow}>
+    <TapGuard style={layout.wrappingRow}>
       <Button
         testID="cancel"
         variant="secondary"
@@ -31,7 +31,7 @@ const Question = ({
         onPress={onConfirm}
         style={[layout.grow, layout.shrink]}
       />
-    </View>
+    </TapGuard>
   );
   return (
     <SheetContent {...contentProps} footer={footer}>

@@ -9,14 +9,17 @@ import {
 import {useIsMotionEnabled} from 'common/contexts';
 import {convertInsetsToPadding} from 'common/Screen/Screen';
 import Toaster from 'common/Toaster/Toaster';
+import {DOUBLE_TAP_MS} from 'theme/metrics';
 import {SheetContext} from './SheetContext';
 import {computeSheetLayout} from './sheetLayout';
 import useStyles from './styles';
 
-const OPEN_MS = 170;
-const CLOSE_MS = 120;
+const TRANSITION_MS = 170;
 // react-native-modal treats a duration of 0 as 1000 ms.
 const INSTANT_MS = 1;
+
+// Without motion the closing modal is invisible, but still absorbs a second tap.
+const HIDDEN_AT_ONCE = {from: {opacity: 0}, to: {opacity: 0}};
 
 const ANIMATIONS_BY_EDGE = {
   top: ['slideInDown', 'slideOutUp'],
@@ -35,9 +38,7 @@ const SheetModal = ({isVisible, rotation, onClose, children}) => {
     useSafeAreaInsets(),
     rotation,
   );
-  const [openMs, closeMs] = isMotionEnabled
-    ? [OPEN_MS, CLOSE_MS]
-    : [INSTANT_MS, INSTANT_MS];
+  const transitionMs = isMotionEnabled ? TRANSITION_MS : INSTANT_MS;
   const [animationIn, animationOut] = ANIMATIONS_BY_EDGE[edge];
   const context = useMemo(
     () => ({closeSheet: onClose, titleId, width, height}),
@@ -53,11 +54,11 @@ const SheetModal = ({isVisible, rotation, onClose, children}) => {
       isVisible={isVisible}
       aria-labelledby={titleId}
       animationIn={animationIn}
-      animationOut={animationOut}
-      animationInTiming={openMs}
-      animationOutTiming={closeMs}
-      backdropTransitionInTiming={openMs}
-      backdropTransitionOutTiming={closeMs}
+      animationOut={isMotionEnabled ? animationOut : HIDDEN_AT_ONCE}
+      animationInTiming={transitionMs}
+      animationOutTiming={DOUBLE_TAP_MS}
+      backdropTransitionInTiming={transitionMs}
+      backdropTransitionOutTiming={transitionMs}
       backdropOpacity={0.6}
       customBackdrop={
         <View

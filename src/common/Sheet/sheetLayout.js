@@ -1,8 +1,9 @@
+import {SHORT_WINDOW_HEIGHT} from 'theme/metrics';
+
 const EDGES = ['top', 'right', 'bottom', 'left'];
 const BOTTOM_SHEET_MAX_WIDTH = 560;
 const SIDE_SHEET_WIDTH = 400;
 const SHORT_SIDE_SHEET_WIDTH = 540;
-const SHORT_STAGE_HEIGHT = 500;
 const MIN_BACKDROP_SIZE = 16;
 
 /**
@@ -24,7 +25,7 @@ export const computeSheetLayout = (frame, windowInsets, rotation) => {
 
   if (stage.width > stage.height) {
     const preferredWidth =
-      stage.height < SHORT_STAGE_HEIGHT
+      stage.height < SHORT_WINDOW_HEIGHT
         ? SHORT_SIDE_SHEET_WIDTH
         : SIDE_SHEET_WIDTH;
     return {

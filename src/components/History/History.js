@@ -14,7 +14,7 @@ import useGameRoute from 'hooks/useGameRoute';
 import {hasScores} from 'rules/modes';
 import {loadSeries, reopenGame, startRematch} from 'store/actions';
 import {selectSeries} from 'store/selectors';
-import {CARD_PADDING} from 'theme/metrics';
+import {CARD_PADDING, SHORT_WINDOW_HEIGHT} from 'theme/metrics';
 import EventList from './components/EventList';
 import HistoryTabs from './components/HistoryTabs';
 import ResultBanner from './components/ResultBanner';
@@ -23,7 +23,6 @@ import Standings from './components/Standings';
 import {formatGameLength, formatSeries} from './resultText';
 import useStyles from './styles';
 
-const BANNER_MIN_HEIGHT = 480;
 const TALL_BANNER_MIN_HEIGHT = 720;
 
 const FinishedGame = ({onBack}) => {
@@ -48,7 +47,7 @@ const FinishedGame = ({onBack}) => {
     />
   );
   // A short window has no room for a fixed banner, so it scrolls with the standings.
-  const isBannerFixed = height >= BANNER_MIN_HEIGHT;
+  const isBannerFixed = height >= SHORT_WINDOW_HEIGHT;
   return (
     <Screen
       title={game.title ?? t(`modes.${game.mode}.name`)}

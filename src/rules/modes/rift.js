@@ -7,7 +7,7 @@ import {
   defineTargetOption,
 } from './defineMode';
 
-export const COLUMN_KEYS = ['conquer', 'hold', 'ability'];
+const COLUMN_KEYS = ['conquer', 'hold', 'ability'];
 
 export default defineMode({
   id: 'rift',

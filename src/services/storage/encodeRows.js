@@ -3,7 +3,7 @@ import {getMode} from 'rules/modes';
 import {summarizeGame} from 'rules/summary';
 import {getStatus} from 'rules/time';
 
-export const getPlayerId = (gameId, seat) => `${gameId}.${seat}`;
+const getPlayerId = (gameId, seat) => `${gameId}.${seat}`;
 
 const encodeTimestamp = timestamp =>
   timestamp === null ? null : Date.parse(timestamp);

@@ -1,9 +1,10 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {useDispatch} from 'react-redux';
 import AppText from 'common/AppText/AppText';
 import Button from 'common/Button/Button';
+import {useIsMotionEnabled} from 'common/contexts';
 import useGame from 'hooks/useGame';
 import {hasLaterAction, listHistoryRows} from 'rules/history';
 import {undoToEvent} from 'store/actions';
@@ -18,11 +19,16 @@ const EVENT_LIMIT_GROWTH = 4;
 const getRowKey = ({event, turn}) =>
   event ? `event-${event.sequence}` : `turn-${turn}`;
 
+// Without this handler scrollToIndex throws for a row that is not measured yet.
+const ignoreUnmeasuredRow = () => {};
+
 const EventList = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const styles = useStyles();
   const game = useGame();
+  const isMotionEnabled = useIsMotionEnabled();
+  const listRef = useRef(null);
   const [eventLimit, setEventLimit] = useState(INITIAL_EVENT_LIMIT);
   const [selectedEvent, setSelectedEvent] = useState(null);
   const {rows, hasMore} = listHistoryRows(game, eventLimit);
@@ -36,7 +42,7 @@ const EventList = () => {
     setSelectedEvent(null);
   };
 
-  const renderItem = ({item: {event, turn}}) => {
+  const renderItem = ({item: {event, turn}, index}) => {
     if (!event) {
       return (
         <GroupHeading testID={`history-turn-${turn}`}>
@@ -60,6 +66,13 @@ const EventList = () => {
             title={t('history.undoToHere')}
             isDisabled={!hasLaterAction(game, event)}
             onPress={undoToSelected}
+            onLayout={() =>
+              listRef.current?.scrollToIndex({
+                index,
+                viewPosition: 0.5,
+                animated: isMotionEnabled,
+              })
+            }
             style={styles.listButton}
           />
         )}
@@ -89,6 +102,8 @@ const EventList = () => {
 
   return (
     <FlatList
+      ref={listRef}
+      onScrollToIndexFailed={ignoreUnmeasuredRow}
       tabIndex={0}
       data={rows}
       keyExtractor={getRowKey}

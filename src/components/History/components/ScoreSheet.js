@@ -10,6 +10,7 @@ import {getPlayerName} from 'localization/gameText';
 import {buildScoreSheet, listStartScores} from 'rules/scoreSheet';
 import {getScore} from 'rules/standings';
 import {exportFile} from 'store/actions';
+import {SHORT_WINDOW_HEIGHT} from 'theme/metrics';
 import {useTheme} from 'theme/ThemeContext';
 import {createScoreSheetFile} from '../scoreSheetCsv';
 import useStyles, {LABEL_COLUMN_WIDTH} from '../styles';
@@ -24,7 +25,8 @@ const ScoreSheet = ({width, onCorrect}) => {
   const dispatch = useDispatch();
   const theme = useTheme();
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
+  const {fontScale, height} = useWindowDimensions();
+  const isWindowShort = height < SHORT_WINDOW_HEIGHT;
   const game = useGame();
   const rows = buildScoreSheet(game);
   const names = game.players.map(player => getPlayerName(t, player));
@@ -41,8 +43,28 @@ const ScoreSheet = ({width, onCorrect}) => {
   const hintKey =
     rows.length === 0 ? 'scoreSheet.empty' : onCorrect && 'scoreSheet.hint';
 
+  const footer = (
+    <View style={[layout.row, styles.listButton, {width}]}>
+      <AppText
+        variant="caption"
+        tone="mutedInk"
+        numberOfLines={2}
+        style={layout.fill}>
+        {hintKey && t(hintKey)}
+      </AppText>
+      <Button
+        testID="export-csv"
+        variant="secondary"
+        icon="tray-arrow-down"
+        title={t('scoreSheet.csv')}
+        label={t('scoreSheet.export')}
+        onPress={() => dispatch(exportFile(createScoreSheetFile(t, game)))}
+      />
+    </View>
+  );
+
   return (
-    <View style={[layout.fill, layout.stack]}>
+    <View style={layout.fill}>
       <ScrollView horizontal tabIndex={0}>
         <View testID="score-sheet" style={{width: tableWidth}}>
           <View style={styles.sheetHeader}>
@@ -61,7 +83,10 @@ const ScoreSheet = ({width, onCorrect}) => {
                   styles.nameCell,
                   {borderColor: getMarkColor(theme, color)},
                 ]}>
-                <AppText variant="label" numberOfLines={1} isCentered>
+                <AppText
+                  variant="label"
+                  numberOfLines={names[seat].includes(' ') ? 2 : 1}
+                  isCentered>
                   {names[seat]}
                 </AppText>
               </View>
@@ -84,6 +109,7 @@ const ScoreSheet = ({width, onCorrect}) => {
                 <ScoreRow label={t('scoreSheet.start')} scores={startScores} />
               ) : null
             }
+            ListFooterComponent={isWindowShort ? footer : null}
             windowSize={5}
           />
           <ScoreRow
@@ -94,23 +120,7 @@ const ScoreSheet = ({width, onCorrect}) => {
           />
         </View>
       </ScrollView>
-      <View style={layout.row}>
-        <AppText
-          variant="caption"
-          tone="mutedInk"
-          numberOfLines={2}
-          style={layout.fill}>
-          {hintKey && t(hintKey)}
-        </AppText>
-        <Button
-          testID="export-csv"
-          variant="secondary"
-          icon="tray-arrow-down"
-          title={t('scoreSheet.csv')}
-          label={t('scoreSheet.export')}
-          onPress={() => dispatch(exportFile(createScoreSheetFile(t, game)))}
-        />
-      </View>
+      {!isWindowShort && footer}
     </View>
   );
 };

@@ -1,4 +1,4 @@
-export const SWIPE_STEP_PX = 24;
+const SWIPE_STEP_PX = 24;
 // Fingers that land this close together are a chord. Further apart, they are separate taps.
 const CHORD_WINDOW_MS = 50;
 const DOUBLE_CHORD_WINDOW_MS = 400;
@@ -86,18 +86,13 @@ const handleUp = (previousState, finger, {x, y, timestamp}) => {
     : {state};
 };
 
-// Without a long-press menu, a finger that rests may still start a swipe.
-const handleTimeout = (state, finger, {hasMenu}) => {
-  if (finger.phase !== 'tap') {
-    return {state};
-  }
-  return hasMenu
+const handleTimeout = (state, finger) =>
+  finger.phase === 'tap'
     ? {
         state: updateFinger(state, finger.id, {phase: 'longPress'}),
         intent: {type: 'longPress', y: finger.y},
       }
-    : {state: updateFinger(state, finger.id, {phase: 'swipe'})};
-};
+    : {state};
 
 /** `event.type` is 'down', 'move', 'up', 'cancel' or 'timeout'. Returns {state, intent}. */
 export const reduceTouch = (state, event) => {
@@ -114,7 +109,7 @@ export const reduceTouch = (state, event) => {
     case 'up':
       return handleUp(state, finger, event);
     case 'timeout':
-      return handleTimeout(state, finger, event);
+      return handleTimeout(state, finger);
     default:
       return {state: removeFinger(state, event.id)};
   }

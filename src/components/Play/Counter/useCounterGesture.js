@@ -14,9 +14,10 @@ const useCounterGesture = ({testID, hasMenu, onIntent}) => {
     if (event.type !== 'move') {
       clearTimeout(timeoutsById.current[event.id]);
     }
-    if (event.type === 'down') {
+    // Without a long-press menu, a slow tap is still a tap.
+    if (event.type === 'down' && hasMenu) {
       timeoutsById.current[event.id] = setTimeout(
-        () => handleEvent({type: 'timeout', id: event.id, hasMenu}),
+        () => handleEvent({type: 'timeout', id: event.id}),
         LONG_PRESS_MS,
       );
     }

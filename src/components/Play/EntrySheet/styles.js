@@ -19,6 +19,7 @@ export default createThemedStyles(({colors, radius}) => ({
     height: 58,
     fontFamily: FONTS.bold,
     fontSize: 30,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     boxShadow: 'none',
   },

@@ -5,20 +5,27 @@ import {useDispatch} from 'react-redux';
 import AppText from 'common/AppText/AppText';
 import Chip from 'common/Choice/Chip';
 import layout from 'common/layout';
+import SwitchRow from 'common/ListRow/SwitchRow';
 import Question from 'common/Sheet/Question';
 import ResultBanner from 'components/History/components/ResultBanner';
 import useGame from 'hooks/useGame';
 import {formatValue} from 'localization/formatting';
 import {getPlayerName} from 'localization/gameText';
 import {isScoredByRounds} from 'rules/modes';
+import {confirmRound, hasPendingDrafts} from 'rules/rounds';
 import {getStandings, listTopRanked} from 'rules/standings';
 import {finishGame} from 'store/actions';
 
-/** With `reason` this is the "Winner?" prompt. Without, it settles a tie at Finish. */
+/** With `reason` this is the "Winner?" prompt. Without, it settles a tie or an unconfirmed round at Finish. */
 const FinishSheet = ({reason}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const game = useGame();
+  const currentGame = useGame();
+  const hasDrafts = hasPendingDrafts(currentGame);
+  const [countsDrafts, setCountsDrafts] = useState(hasDrafts && !reason);
+  const game = countsDrafts
+    ? confirmRound(currentGame, {}, {at: currentGame.updatedAt})
+    : currentGame;
   const [winnerSeat, setWinnerSeat] = useState(null);
   const topPlayers = listTopRanked(getStandings(game)).map(
     ({seat}) => game.players[seat],
@@ -43,13 +50,21 @@ const FinishSheet = ({reason}) => {
           : 'finish.keepPlaying',
       )}
       confirmTitle={t('finish.confirm')}
-      onConfirm={() => dispatch(finishGame({winnerSeat}))}>
+      onConfirm={() => dispatch(finishGame({winnerSeat, countsDrafts}))}>
       {reason && (
         <ResultBanner
           game={game}
           note={t(`finish.reasons.${reason}`, {
             target: formatValue(game.targetScore),
           })}
+        />
+      )}
+      {hasDrafts && (
+        <SwitchRow
+          testID="count-drafts"
+          title={t('finish.countDrafts')}
+          value={countsDrafts}
+          onChange={setCountsDrafts}
         />
       )}
       {isTie && (

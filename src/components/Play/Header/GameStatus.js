@@ -4,7 +4,8 @@ import {shallowEqual} from 'react-redux';
 import AppText from 'common/AppText/AppText';
 import useGame from 'hooks/useGame';
 import {formatValue} from 'localization/formatting';
-import {hasClocks, isScoredByRounds} from 'rules/modes';
+import {isCountdown} from 'rules/ending';
+import {getMode, hasClocks, isScoredByRounds} from 'rules/modes';
 import {sumDrafts} from 'rules/rounds';
 import styles from './styles';
 import TurnTimer from './TurnTimer';
@@ -12,7 +13,10 @@ import TurnTimer from './TurnTimer';
 const selectStatus = game => ({
   options: game.options,
   targetScore: game.targetScore,
-  round: game.currentRound,
+  round: Math.min(game.currentRound, game.options.roundLimit ?? 0),
+  // Reaching the target wins when scores move towards it in the winning direction.
+  isRace:
+    isCountdown(game) === getMode(game.mode).isLowestWinning(game.options),
   roundSum: isScoredByRounds(game) ? sumDrafts(game) : null,
   hasTimer: game.timerMs !== null,
   isClockGame: hasClocks(game),
@@ -20,14 +24,15 @@ const selectStatus = game => ({
 
 const listStatusLines = (
   t,
-  {options, targetScore, round, roundSum, isClockGame},
+  {options, targetScore, round, isRace, roundSum, isClockGame},
 ) =>
   [
     roundSum !== null && t('rounds.sum', {value: formatValue(roundSum)}),
     options.roundLimit &&
+      roundSum === null &&
       t('play.roundOf', {number: round, total: options.roundLimit}),
     targetScore !== null &&
-      t(options.lowestWins ? 'play.endsAt' : 'play.firstTo', {
+      t(isRace ? 'play.firstTo' : 'play.endsAt', {
         value: formatValue(targetScore),
       }),
     isClockGame &&

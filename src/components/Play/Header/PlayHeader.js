@@ -17,6 +17,7 @@ import GameStatus from './GameStatus';
 const selectHeading = game => ({
   turn: game.currentTurn,
   round: game.currentRound,
+  roundLimit: game.options.roundLimit ?? 0,
   seat: game.activePlayerIndex,
   name: game.players[game.activePlayerIndex].name,
   isByRounds: isScoredByRounds(game),
@@ -24,7 +25,10 @@ const selectHeading = game => ({
 });
 
 const formatHeading = (t, heading) => {
-  const round = t('play.round', {number: heading.round});
+  const round = t(
+    heading.round <= heading.roundLimit ? 'play.roundOf' : 'play.round',
+    {number: heading.round, total: heading.roundLimit},
+  );
   return heading.isByRounds
     ? round
     : joinDetails([

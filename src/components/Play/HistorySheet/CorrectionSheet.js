@@ -5,7 +5,7 @@ import useGame from 'hooks/useGame';
 import {correctRound} from 'store/actions';
 import NumberEntry from '../EntrySheet/NumberEntry';
 
-const CorrectionSheet = ({seat, round, score, onSaved}) => {
+const CorrectionSheet = ({seat, round, score}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {closeSheet} = useSheet();
@@ -13,7 +13,7 @@ const CorrectionSheet = ({seat, round, score, onSaved}) => {
 
   const handleSave = ({result}) => {
     dispatch(correctRound({seat, round, value: result}));
-    (onSaved ?? closeSheet)();
+    closeSheet();
   };
 
   return (

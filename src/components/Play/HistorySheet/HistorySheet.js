@@ -26,11 +26,11 @@ const HistorySheet = ({initialTab = 'events'}) => {
   const [tab, setTab] = useState(initialTab);
   const contentWidth = width - 2 * SCREEN_PADDING;
 
-  // The correction replaces this sheet unless it is docked, so saving reopens it.
+  // The correction replaces this sheet unless it is docked, so closing it reopens this one.
   const openCorrection = cell =>
     openSheet(CorrectionSheet, {
       ...cell,
-      onSaved: isDocked
+      onClose: isDocked
         ? null
         : () => openSheet(HistorySheet, {initialTab: tab}),
     });

@@ -11,6 +11,7 @@ import GestureGuide from 'components/Settings/components/GestureGuide';
 import useGame from 'hooks/useGame';
 import {EDIT_GAME_ROUTE, SETTINGS_ROUTE} from 'navigation/routes';
 import {hasClocks} from 'rules/modes';
+import {hasPendingDrafts} from 'rules/rounds';
 import {getStandings, listTopRanked} from 'rules/standings';
 import {finishGame, hideTimer, setSeating, toggleTime} from 'store/actions';
 import FinishSheet from '../FinishSheet/FinishSheet';
@@ -32,7 +33,7 @@ const MenuSheet = () => {
   };
   // A clear result needs no question, because a finished game can be reopened.
   const handleFinish = () =>
-    listTopRanked(getStandings(game)).length > 1
+    hasPendingDrafts(game) || listTopRanked(getStandings(game)).length > 1
       ? openSheet(FinishSheet)
       : dispatch(finishGame());
 

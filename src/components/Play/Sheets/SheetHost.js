@@ -25,7 +25,9 @@ const SheetHost = ({ref}) => {
 
   // The key gives each opening fresh state, even while the last one is still sliding out.
   return Content ? (
-    <Sheet rotation={props?.rotation} onClose={() => setSheet({openCount})}>
+    <Sheet
+      rotation={props?.rotation}
+      onClose={props?.onClose ?? (() => setSheet({openCount}))}>
       <Content key={openCount} {...props} />
     </Sheet>
   ) : (

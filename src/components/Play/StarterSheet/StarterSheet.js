@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import Banner from 'common/Banner/Banner';
@@ -16,7 +16,7 @@ import {setFirstPlayer} from 'store/actions';
 const StarterSheet = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {random} = useServices();
+  const {announcer, random} = useServices();
   const {closeSheet} = useSheet();
   const players = useGame(game => game.players);
   const canApply = useGame(canSetFirstPlayer);
@@ -26,6 +26,10 @@ const StarterSheet = () => {
   });
   const [{number, seat}, setDraw] = useState(() => drawSeat(1));
   const name = getPlayerName(t, players[seat]);
+
+  useEffect(() => {
+    announcer.announceText(name);
+  }, [announcer, name, number]);
 
   const applyDraw = () => {
     dispatch(setFirstPlayer({seat}));
