@@ -17,7 +17,8 @@ const PREVENTED_BOARD_EVENTS = ['touchend', 'contextmenu'];
 
 const DOUBLE_TAP_RADIUS_PX = 16;
 
-const isOnBoard = event => Boolean(event.target.closest?.('#gesture-surface'));
+const isOnBoard = event =>
+  Boolean(event.target.closest?.('[id^="gesture-surface"]'));
 
 // A browser has no screen transition, so a double tap on Start or on a game would also land on the board.
 const ignoreCarriedOverTaps = () => {

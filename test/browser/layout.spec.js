@@ -51,11 +51,11 @@ const listBoardFaults = () => {
       }),
     );
 
-  const controls = listBoxes(document, '#gesture-surface [tabindex]');
+  const controls = listBoxes(document, '#gesture-surface-board [tabindex]');
   return [
     ...[
       ...document.querySelectorAll(
-        '#gesture-surface, #gesture-surface [data-testid^="player-"]',
+        '#gesture-surface-board, #gesture-surface-board [data-testid^="player-"]',
       ),
     ].flatMap(container =>
       listBoxes(container, '[data-testid]').filter(

@@ -133,7 +133,9 @@ test('six Throne players reach their dice in a tray', async ({app}) => {
     profiles: Array(6).fill('monk'),
   });
   await app.tap('tray-4', 'roll-4');
-  await expect(app.locate('roll-4')).toContainText('1 of 3');
+  await app.pressAndHold(await app.getPoint('face-4-1'));
+  await app.tap('set-face-6');
+  await expect(app.locate('face-4-1')).toHaveText('6');
 });
 
 test('a described character plays and is offered again', async ({app}) => {

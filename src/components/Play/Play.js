@@ -1,17 +1,15 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useRef, useState} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
-import {PressableContext} from 'common/contexts';
-import MultiTouchPressable from 'common/PressArea/MultiTouchPressable';
 import ScreenGround from 'common/Screen/ScreenGround';
 import useGameRoute from 'hooks/useGameRoute';
 import {setBoardVisible} from 'store/actions';
 import Board from './Board/Board';
+import GestureSurface from './GestureSurface';
 import PlayHeader from './Header/PlayHeader';
 import useUndoShortcuts from './hooks/useUndoShortcuts';
 import {PlayContext} from './PlayContext';
@@ -59,14 +57,11 @@ const Table = () => {
   return (
     <PlayContext value={context}>
       <ScreenGround role="main">
-        <PressableContext value={MultiTouchPressable}>
-          {/* The web entry finds this id to suppress the click that follows a touch. */}
-          <GestureHandlerRootView id="gesture-surface" style={styles.surface}>
-            <PlayHeader frame={regions.header} />
-            <Board frame={regions.board} />
-            <Toolbar {...regions.toolbar} />
-          </GestureHandlerRootView>
-        </PressableContext>
+        <GestureSurface name="board" style={styles.surface}>
+          <PlayHeader frame={regions.header} />
+          <Board frame={regions.board} />
+          <Toolbar {...regions.toolbar} />
+        </GestureSurface>
         {regions.dock && (
           <Dock
             Content={dock.Content}

@@ -11,6 +11,26 @@ const HINT_MAX_SIZE = 26;
 // The empty margin of the icon and of the text above it, by which the two may overlap.
 const GLYPH_MARGIN = 7;
 
+const CORNER_HINTS_MIN_WIDTH = 90;
+const CORNER_HINTS = {
+  size: 18,
+  plus: {top: 5, right: 5},
+  minus: {bottom: 5, right: 5},
+};
+
+/** Centres each hint in its half, below any label or header. Returns null if there is no room. */
+const positionHints = (halfSpace, reservedTop) => {
+  const size = Math.min(HINT_MAX_SIZE, halfSpace - reservedTop);
+  const offset = (halfSpace - size) * 0.58;
+  return size < HINT_MIN_SIZE
+    ? null
+    : {
+        size,
+        plus: {top: Math.max(reservedTop - 1, offset)},
+        minus: {bottom: offset},
+      };
+};
+
 /** The label and, where they fit, the + and − of the two halves. */
 const CounterHints = ({size, label, topInset}) => {
   const {numberFont} = useTheme();
@@ -27,9 +47,9 @@ const CounterHints = ({size, label, topInset}) => {
     0,
     (label ? labelHeight : topInset) - GLYPH_MARGIN,
   );
-  const hintSize = Math.min(HINT_MAX_SIZE, halfSpace - reservedTop);
-  // Centred in its half, unless the label or header pushes it inwards.
-  const offset = (halfSpace - hintSize) * 0.58;
+  const hints =
+    positionHints(halfSpace, reservedTop) ??
+    (label && size.width >= CORNER_HINTS_MIN_WIDTH && CORNER_HINTS);
   return (
     <View aria-hidden style={[layout.overlay, styles.hints]}>
       {label && (
@@ -39,17 +59,17 @@ const CounterHints = ({size, label, topInset}) => {
           </PanelText>
         </View>
       )}
-      {hintSize >= HINT_MIN_SIZE && (
+      {hints && (
         <>
           <PanelIcon
             name="plus"
-            size={hintSize}
-            style={[styles.hint, {top: Math.max(reservedTop - 1, offset)}]}
+            size={hints.size}
+            style={[styles.hint, hints.plus]}
           />
           <PanelIcon
             name="minus"
-            size={hintSize}
-            style={[styles.hint, {bottom: offset}]}
+            size={hints.size}
+            style={[styles.hint, hints.minus]}
           />
         </>
       )}
