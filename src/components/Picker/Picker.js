@@ -16,6 +16,9 @@ import ProfileRow from './components/ProfileRow';
 import useProfiles from './hooks/useProfiles';
 import useStyles from './styles';
 
+// In screens. Enough to mount a whole catalog, so that a screen reader can reach every row.
+const LIST_WINDOW_SIZE = 51;
+
 const Picker = ({navigation, route}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -87,6 +90,7 @@ const Picker = ({navigation, route}) => {
             message={t('picker.emptyMessage')}
           />
         }
+        windowSize={LIST_WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
