@@ -20,7 +20,7 @@ const DOUBLE_TAP_RADIUS_PX = 16;
 const isOnBoard = event =>
   Boolean(event.target.closest?.('[id^="gesture-surface"]'));
 
-// A browser has no screen transition, so a double tap on Start or on a game would also land on the board.
+// A browser has no screen transition, so a double tap on a game in Home would also step a counter.
 const ignoreCarriedOverTaps = () => {
   let lastLift = null;
   const recordLift = event => {
@@ -29,7 +29,7 @@ const ignoreCarriedOverTaps = () => {
   const filterTouch = event => {
     if (
       lastLift &&
-      isOnBoard(event) &&
+      event.target.closest('[role="slider"]') &&
       event.timeStamp - lastLift.timeStamp < DOUBLE_TAP_MS &&
       Math.hypot(event.x - lastLift.x, event.y - lastLift.y) <
         DOUBLE_TAP_RADIUS_PX
