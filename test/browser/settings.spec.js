@@ -24,6 +24,8 @@ const installActivityCounters = () => {
 };
 
 const countTapAnimations = async (app, tapCount, key) => {
+  // Reanimated loads after the first screen.
+  await app.page.waitForLoadState('networkidle');
   await app.page.evaluate(installActivityCounters);
   await app.tapCounter(0, tapCount, key);
   await app.page.waitForTimeout(IDLE_OBSERVATION_MS);
