@@ -8,6 +8,7 @@ import {
 } from './defineMode';
 
 export const COMBAT_POINTS_MAX = 15;
+export const DICE_PER_PLAYER = 5;
 export const ROLLS_PER_TURN = 3;
 
 export default defineMode({
@@ -18,7 +19,7 @@ export default defineMode({
   scoreKeys: ['health'],
   scoreUnit: 'health',
   catalog: 'characters',
-  diceCount: 5,
+  diceCount: DICE_PER_PLAYER,
   options: [TIMER_OPTION, FACE_TO_FACE_OPTION, DOUBLING_OPTION],
   getPlayerOptions: profile => [
     defineIntegerOption('startHealth', {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import layout from 'common/layout';
 import useGame from 'hooks/useGame';
-import {ROLLS_PER_TURN} from 'rules/modes/throne';
+import {DICE_PER_PLAYER, ROLLS_PER_TURN} from 'rules/modes/throne';
 import {rollPlayerDice} from 'store/actions';
 import {TOUCH_TARGET} from 'theme/metrics';
 import PanelButton from '../Panel/PanelButton';
@@ -14,13 +14,12 @@ import DieEditor from './DieEditor';
 import PlayerDie from './PlayerDie';
 import styles from './styles';
 
-const DIE_COUNT = 5;
 const DIE_MAX_SIZE = 76;
 
 export const measureDiceTray = (width, isInline) => {
   const dieSize = Math.min(
     DIE_MAX_SIZE,
-    divideSpace(width, DIE_COUNT + (isInline ? 1 : 0)),
+    divideSpace(width, DICE_PER_PLAYER + (isInline ? 1 : 0)),
   );
   return {dieSize, height: dieSize + (isInline ? 0 : PANEL_GAP + TOUCH_TARGET)};
 };
